@@ -1,0 +1,21 @@
+const SCREEN_TESTS = "<rootDir>/test/screens/**/*.test.tsx";
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver.js",
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    modulePathIgnorePatterns: ["<rootDir>/dist/"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    testMatch,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject("ios", ["<rootDir>/{src,test,plugins,dev}/**/*.test.{js,ts,tsx}"]),
+    createProject("android", [SCREEN_TESTS]),
+  ],
+};

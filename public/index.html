@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Punchbook</title>
+    <style>
+      /* The page colors of src/data/palette.json, shown until the bundle renders. */
+      html {
+        background: light-dark(#f4f2ee, #161512);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      html :focus-visible {
+        outline: 2px solid var(--color-strong);
+        outline-offset: 2px;
+      }
+      html :is(input, textarea):focus-visible {
+        outline-offset: -1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Punchbook needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
