@@ -1,0 +1,94 @@
+import groupBy from "lodash/groupBy";
+import { type ReactNode, useState } from "react";
+
+import { AgendaMonth } from "@/components/agenda/AgendaMonth";
+import { HolderFilter } from "@/components/pass/HolderFilter";
+import { type ListSection, SessionList } from "@/components/session/SessionList";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { useFormatter } from "@/context/AppContext";
+import { useHolderFilter } from "@/hooks/useHolderFilter";
+import { useScreenState } from "@/hooks/useScreenState";
+import { listAgendaSections } from "@/ledger/sessionGroups";
+import { sortByStart } from "@/ledger/sessionStatus";
+import type { CalendarDate } from "@/types/primitives";
+import { getDatePart } from "@/utils/calendar";
+
+export default function AgendaRoute(): ReactNode {
+  const { data, now } = useScreenState();
+  const { formatLongDate } = useFormatter();
+  const [ledgers, holderSelection] = useHolderFilter(data.ledgers);
+  // Defined in the month view only.
+  const [selectedDate, setSelectedDate] = useState<CalendarDate>();
+  const today = getDatePart(now);
+  const sessionsByDate = selectedDate
+    ? groupBy(
+        ledgers.flatMap((ledger) => ledger.sessions),
+        (session) => session.date,
+      )
+    : {};
+
+  function listSections(): ListSection[] {
+    if (!selectedDate) return listAgendaSections(ledgers, now);
+    const sessions = sessionsByDate[selectedDate];
+    return sessions
+      ? [{ title: formatLongDate(selectedDate), sessions: sortByStart(sessions) }]
+      : [];
+  }
+
+  const actions = (
+    <>
+      {selectedDate ? (
+        <IconButton
+          variant="well"
+          icon="list"
+          label="List view"
+          onPress={() => setSelectedDate(undefined)}
+        />
+      ) : (
+        <IconButton
+          variant="well"
+          icon="calendar"
+          label="Month view"
+          onPress={() => setSelectedDate(today)}
+        />
+      )}
+    </>
+  );
+  const header = (
+    <>
+      <HolderFilter {...holderSelection} />
+      {selectedDate && (
+        <AgendaMonth
+          sessionsByDate={sessionsByDate}
+          today={today}
+          selectedDate={selectedDate}
+          onSelect={setSelectedDate}
+        />
+      )}
+    </>
+  );
+  const empty = selectedDate ? (
+    <EmptyState title="No sessions" message={formatLongDate(selectedDate)} />
+  ) : (
+    <EmptyState
+      icon="calendar"
+      title="Nothing coming up"
+      message="Open a pass and add a session. It shows up here, and you log it with one tap afterwards."
+    />
+  );
+
+  return (
+    <Screen title="Agenda" overline={formatLongDate(today)} actions={actions}>
+      <SessionList
+        scope="agenda"
+        ledgers={ledgers}
+        sections={listSections()}
+        now={now}
+        header={header}
+        empty={empty}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { EmptyPassList } from "@/components/pass/EmptyPassList";
+import { HolderFilter } from "@/components/pass/HolderFilter";
+import { PassCard } from "@/components/pass/PassCard";
+import { IconButton } from "@/components/ui/IconButton";
+import { OptionGroup, toOptions } from "@/components/ui/OptionGroup";
+import { Screen } from "@/components/ui/Screen";
+import { VirtualList } from "@/components/ui/VirtualList";
+import { useFormatter } from "@/context/AppContext";
+import { useHolderFilter } from "@/hooks/useHolderFilter";
+import { useScreenState } from "@/hooks/useScreenState";
+import { filterPasses, type PassFilter } from "@/ledger/passList";
+import { summarizePass } from "@/ledger/summary";
+import { getDatePart } from "@/utils/calendar";
+
+const FILTER_OPTIONS = toOptions<PassFilter>({
+  active: "Active",
+  expired: "Expired",
+  archived: "Archived",
+});
+
+export default function PassListRoute(): ReactNode {
+  const { data, now } = useScreenState();
+  const { formatLongDate } = useFormatter();
+  const [filter, setFilter] = useState<PassFilter>("active");
+  const [ledgers, holderSelection] = useHolderFilter(data.ledgers);
+  const summaries = ledgers.map((ledger) => summarizePass(ledger, now));
+  const hasPasses = data.ledgers.size > 0;
+
+  const actions = (
+    <>
+      <IconButton icon="settings" label="Settings" onPress={() => router.navigate("/settings")} />
+      {hasPasses && (
+        <IconButton
+          variant="primary"
+          icon="plus"
+          label="Add pass"
+          onPress={() => router.navigate("/pass/new")}
+        />
+      )}
+    </>
+  );
+  const header = (
+    <>
+      {hasPasses && (
+        <View className="-my-1">
+          <OptionGroup
+            label="Show passes"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+          />
+          <HolderFilter {...holderSelection} />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Punchbook" overline={formatLongDate(getDatePart(now))} actions={actions}>
+      <VirtualList
+        items={filterPasses(summaries, filter)}
+        getKey={(summary) => summary.pass.id}
+        renderItem={(summary) => <PassCard summary={summary} />}
+        initialItemCount={3}
+        header={header}
+        empty={<EmptyPassList filter={hasPasses ? filter : undefined} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+
+import { GestureRoot } from "@/components/ui/Swipeable";
+import { ThemeView } from "@/components/ui/ThemeView";
+import { useAppFonts } from "@/hooks/useAppFonts";
+import { useClockTick } from "@/hooks/useClockTick";
+import { usePalette } from "@/hooks/usePalette";
+
+/** Keeps the tabs under any screen that is opened by a link, so that Back has a target. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+const FORM_OPTIONS = { animation: "slide_from_bottom", animationDuration: 250 } as const;
+
+export default function RootLayout(): ReactNode {
+  const canRenderText = useAppFonts();
+  const palette = usePalette();
+  useClockTick();
+  if (!canRenderText) return null;
+
+  return (
+    <GestureRoot>
+      <ThemeView className="flex-1 bg-page">
+        <StatusBar style="auto" />
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+        >
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="pass/new" options={FORM_OPTIONS} />
+          <Stack.Screen name="session/new" options={FORM_OPTIONS} />
+        </Stack>
+      </ThemeView>
+    </GestureRoot>
+  );
+}

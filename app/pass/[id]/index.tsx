@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+
+import { createPassRoute, type LedgerProps } from "@/components/pass/createPassRoute";
+import { PassMenu } from "@/components/pass/PassMenu";
+import { PassOverview } from "@/components/pass/PassOverview";
+import { describeExpiry, describePass } from "@/components/pass/passText";
+import { SessionList } from "@/components/session/SessionList";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
+import { useFormatter } from "@/context/AppContext";
+import { listPassSections } from "@/ledger/sessionGroups";
+import { summarizePass } from "@/ledger/summary";
+import { joinDetails } from "@/utils/formatter";
+
+function PassDetailScreen({ ledger, now }: LedgerProps): ReactNode {
+  const formatter = useFormatter();
+  const subtitle = joinDetails(
+    describePass(ledger.pass),
+    describeExpiry(summarizePass(ledger, now), formatter),
+  );
+
+  return (
+    <Screen title={ledger.pass.name} subtitle={subtitle} actions={<PassMenu ledger={ledger} />}>
+      <SessionList
+        scope="pass"
+        ledgers={[ledger]}
+        sections={listPassSections(ledger, now)}
+        now={now}
+        header={<PassOverview ledger={ledger} now={now} />}
+        empty={
+          <EmptyState
+            title="No sessions yet"
+            message="Add a class you have booked, or one you have already taken."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export default createPassRoute(PassDetailScreen);

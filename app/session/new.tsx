@@ -1,0 +1,22 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { SessionForm } from "@/components/sessionForm/SessionForm";
+import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
+import { useScreenState } from "@/hooks/useScreenState";
+
+export default function NewSessionRoute(): ReactNode {
+  const { passId } = useLocalSearchParams<{ passId: string }>();
+  const { data, now } = useScreenState();
+  const ledger = data.ledgers.get(passId);
+  if (!ledger) return <NotFoundScreen subject="pass" />;
+  return (
+    <SessionForm
+      key={passId}
+      data={data}
+      ledger={ledger}
+      now={now}
+      onDone={() => router.dismissTo(`/pass/${passId}`)}
+    />
+  );
+}

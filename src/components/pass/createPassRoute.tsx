@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ComponentType, ReactNode } from "react";
+
+import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
+import { useScreenState } from "@/hooks/useScreenState";
+import type { PassLedger } from "@/types/appData";
+import type { PassKind } from "@/types/pass";
+import type { LocalDateTime } from "@/types/primitives";
+
+export interface LedgerProps {
+  ledger: PassLedger;
+  now: LocalDateTime;
+}
+
+/** Creates a `/pass/[id]` route that renders `PassScreen`, or the not-found screen. */
+export function createPassRoute(
+  PassScreen: ComponentType<LedgerProps>,
+  { requiredKind }: { requiredKind?: PassKind } = {},
+): ComponentType {
+  return function PassRoute(): ReactNode {
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const { data, now } = useScreenState();
+    const ledger = data.ledgers.get(id);
+    if (!ledger) return <NotFoundScreen subject="pass" />;
+    if (requiredKind && ledger.pass.kind !== requiredKind) return <NotFoundScreen subject="page" />;
+    return <PassScreen key={id} ledger={ledger} now={now} />;
+  };
+}

@@ -1,0 +1,43 @@
+import { type ReactNode, use } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Text } from "@/components/ui/Text";
+import { useFormatter } from "@/context/AppContext";
+import { type AppliedCount, appliedCountSchema } from "@/types/session";
+
+import { TapLockContext } from "./TapLockContext";
+
+interface Props {
+  expectedCount?: AppliedCount;
+  onSelect: (appliedCount: AppliedCount) => void;
+}
+
+export function DeductionButtons({ expectedCount, onSelect }: Props): ReactNode {
+  const isLocked = use(TapLockContext);
+  const { formatCount } = useFormatter();
+  return (
+    <View
+      role="group"
+      aria-label="The center deducted"
+      className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5"
+    >
+      <Text variant="captionStrong" color="soft">
+        The center deducted
+      </Text>
+      <View className="grow flex-row gap-1.5">
+        {appliedCountSchema.options.map((count) => (
+          <Button
+            key={count}
+            isCompact
+            isBusy={isLocked}
+            className="grow"
+            variant={count === expectedCount ? "primary" : "secondary"}
+            label={formatCount(count)}
+            onPress={() => onSelect(count)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

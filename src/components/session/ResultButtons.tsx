@@ -1,0 +1,37 @@
+import { type ReactNode, use } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { SESSION_STATE_LABELS } from "@/data/labels";
+import type { SessionState } from "@/types/session";
+
+import { TapLockContext } from "./TapLockContext";
+
+const RESULT_STATES: SessionState[] = ["attended", "cancelled", "noShow"];
+
+interface Props {
+  canConfirmBooking: boolean;
+  onSelect: (state: SessionState) => void;
+}
+
+export function ResultButtons({ canConfirmBooking, onSelect }: Props): ReactNode {
+  const isLocked = use(TapLockContext);
+  const states: SessionState[] = canConfirmBooking
+    ? [...RESULT_STATES, "confirmed"]
+    : RESULT_STATES;
+  return (
+    <View className="flex-row flex-wrap gap-1.5 px-3 pb-3">
+      {states.map((state) => (
+        <Button
+          key={state}
+          isCompact
+          isBusy={isLocked}
+          className="grow"
+          variant={state === "attended" ? "primary" : "secondary"}
+          label={SESSION_STATE_LABELS[state]}
+          onPress={() => onSelect(state)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+
+/** Has no padding, so that rows and dividers can reach its edges. */
+export function Card({ className = "", ...props }: ViewProps): ReactNode {
+  return <View className={`rounded-card border border-hairline bg-card ${className}`} {...props} />;
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { Pressable, Switch, View } from "react-native";
+
+import { usePalette } from "@/hooks/usePalette";
+
+import { Text } from "./Text";
+
+export interface SwitchRowProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
+  const palette = usePalette();
+  // react-native-web has a separate, untyped prop for the thumb of a switch that is on.
+  const thumbColors = { thumbColor: palette.card, activeThumbColor: palette.card };
+  return (
+    <View className="flex-row items-center gap-3">
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        className="min-h-touch flex-1 justify-center active:opacity-60"
+      >
+        <Text aria-hidden>{label}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="quiet">
+            {description}
+          </Text>
+        )}
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ false: palette.outline, true: palette.good }}
+        ios_backgroundColor={palette.outline}
+        {...thumbColors}
+      />
+    </View>
+  );
+}

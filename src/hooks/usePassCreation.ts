@@ -1,0 +1,22 @@
+import { useAppStore } from "@/context/AppContext";
+import type { PassInput } from "@/ledger/passUpdates";
+import { addPass, type AddPassOptions } from "@/store/passActions";
+
+import { useWrite } from "./useWrite";
+
+/** Returns a function that resolves to the new pass's id, or `undefined` if the write failed. */
+export function usePassCreation(): (
+  input: PassInput,
+  options?: AddPassOptions,
+) => Promise<string | undefined> {
+  const store = useAppStore();
+  const runWrite = useWrite();
+
+  return async (input, options) => {
+    let passId: string | undefined;
+    await runWrite(async () => {
+      passId = await addPass(store, input, options);
+    });
+    return passId;
+  };
+}

@@ -1,0 +1,102 @@
+import uniq from "lodash/uniq";
+import { useEffect, useMemo, useState } from "react";
+
+import { useFormatter } from "@/context/AppContext";
+import { SESSION_STATE_LABELS } from "@/data/labels";
+import { getDefaultOutcome, type SessionResult } from "@/ledger/sessionTransitions";
+import { recordResult, settleSessions } from "@/ledger/sessionUpdates";
+import type { PassUpdate } from "@/store/ledgerActions";
+import type { Pass } from "@/types/pass";
+import type { AppliedCount, Session, SessionState } from "@/types/session";
+
+import { useLedgerCommit } from "./useLedgerCommit";
+
+const TAP_LOCK_MS = 350;
+
+/** A cancellation or no-show that waits for the user to say what the center deducted. */
+export interface PendingResult {
+  pass: Pass;
+  session: Session;
+  state: SessionState;
+}
+
+/** Referentially stable, so that memoized rows can take it as a prop. */
+export interface QuickLogActions {
+  logState(pass: Pass, session: Session, state: SessionState): void;
+  logResult(pass: Pass, session: Session, result: SessionResult): Promise<void>;
+  logAllAttended(sessions: readonly Session[]): void;
+  confirmDeduction(session: Session, appliedCount: AppliedCount): void;
+  dismissPendingResult(): void;
+}
+
+interface QuickLog {
+  actions: QuickLogActions;
+  pendingResult: PendingResult | undefined;
+  isTapLocked: boolean;
+}
+
+export function useQuickLog(): QuickLog {
+  const { commitUpdates } = useLedgerCommit();
+  const { formatCount } = useFormatter();
+  const [pendingResult, setPendingResult] = useState<PendingResult>();
+  const [isTapLocked, setIsTapLocked] = useState(false);
+
+  useEffect(() => {
+    if (!isTapLocked) return;
+    const timer = setTimeout(() => setIsTapLocked(false), TAP_LOCK_MS);
+    return () => clearTimeout(timer);
+  }, [isTapLocked]);
+
+  const actions = useMemo((): QuickLogActions => {
+    async function commitResult(
+      sessions: readonly Session[],
+      applyResult: typeof recordResult,
+      result: SessionResult,
+      message: string,
+    ): Promise<void> {
+      const sessionIds = sessions.map((session) => session.id);
+      const updates = uniq(sessions.map((session) => session.passId)).map((passId): PassUpdate => ({
+        passId,
+        update: (ledger, context) => applyResult(ledger, sessionIds, result, context),
+      }));
+      if (!(await commitUpdates(updates, message))) return;
+      setIsTapLocked(true);
+      setPendingResult(undefined);
+    }
+
+    function logResult(pass: Pass, session: Session, result: SessionResult): Promise<void> {
+      return commitResult(
+        [session],
+        settleSessions,
+        result,
+        `${pass.name} marked ${SESSION_STATE_LABELS[result.state].toLowerCase()}`,
+      );
+    }
+
+    return {
+      logResult,
+      logState(pass, session, state) {
+        if (pass.kind === "count" && getDefaultOutcome(state) === "needsCheck")
+          setPendingResult({ pass, session, state });
+        else void logResult(pass, session, { state });
+      },
+      logAllAttended: (sessions) =>
+        commitResult(
+          sessions,
+          settleSessions,
+          { state: "attended" },
+          `${sessions.length} classes marked attended`,
+        ),
+      confirmDeduction: (session, appliedCount) =>
+        commitResult(
+          [session],
+          recordResult,
+          { state: session.state, appliedCount, outcome: "confirmed" },
+          `Deduction of ${formatCount(appliedCount)} confirmed`,
+        ),
+      dismissPendingResult: () => setPendingResult(undefined),
+    };
+  }, [commitUpdates, formatCount]);
+
+  return { actions, pendingResult, isTapLocked };
+}
