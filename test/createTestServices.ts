@@ -1,0 +1,7 @@
+import { createCoreStandIns } from "./standIns/core";
+
+export function createTestServices() {
+  return {
+    ...createCoreStandIns(),
+  };
+}
