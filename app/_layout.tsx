@@ -2,10 +2,10 @@ import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 
+import { BackgroundTasks } from "@/components/BackgroundTasks";
 import { GestureRoot } from "@/components/ui/Swipeable";
 import { ThemeView } from "@/components/ui/ThemeView";
 import { useAppFonts } from "@/hooks/useAppFonts";
-import { useClockTick } from "@/hooks/useClockTick";
 import { usePalette } from "@/hooks/usePalette";
 
 /** Keeps the tabs under any screen that is opened by a link, so that Back has a target. */
@@ -16,7 +16,6 @@ const FORM_OPTIONS = { animation: "slide_from_bottom", animationDuration: 250 } 
 export default function RootLayout(): ReactNode {
   const canRenderText = useAppFonts();
   const palette = usePalette();
-  useClockTick();
   if (!canRenderText) return null;
 
   return (
@@ -30,6 +29,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="pass/new" options={FORM_OPTIONS} />
           <Stack.Screen name="session/new" options={FORM_OPTIONS} />
         </Stack>
+        <BackgroundTasks />
       </ThemeView>
     </GestureRoot>
   );

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { EmptyPassList } from "@/components/pass/EmptyPassList";
 import { HolderFilter } from "@/components/pass/HolderFilter";
 import { PassCard } from "@/components/pass/PassCard";
+import { RemindersOffBanner } from "@/components/reminders/RemindersOffBanner";
 import { IconButton } from "@/components/ui/IconButton";
 import { OptionGroup, toOptions } from "@/components/ui/OptionGroup";
 import { Screen } from "@/components/ui/Screen";
@@ -56,6 +57,7 @@ export default function PassListRoute(): ReactNode {
           <HolderFilter {...holderSelection} />
         </View>
       )}
+      <RemindersOffBanner />
     </>
   );
 

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { BalancePanel } from "@/components/balance/BalancePanel";
 import { BalanceSheet } from "@/components/balance/BalanceSheet";
+import { RemindersOffBanner } from "@/components/reminders/RemindersOffBanner";
 import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
 import { summarizePass } from "@/ledger/summary";
@@ -38,6 +39,7 @@ export function PassOverview({ ledger, now }: LedgerProps): ReactNode {
           message={`Expiry moved from ${formatDate(pass.expiryDate, today)} to ${formatDate(validity.expiryDate, today)} for days on hold.`}
         />
       )}
+      <RemindersOffBanner />
       {pass.notes ? <Notice title="Notes:" message={pass.notes} /> : null}
       {isBalanceSheetOpen && (
         <BalanceSheet ledger={ledger} now={now} onClose={() => setIsBalanceSheetOpen(false)} />

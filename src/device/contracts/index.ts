@@ -1,0 +1,5 @@
+import type { ContractServices } from "@/types/services/contracts";
+
+export function createContractServices(): ContractServices {
+  return {};
+}

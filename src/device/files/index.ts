@@ -1,0 +1,5 @@
+import type { FileServices } from "@/types/services/files";
+
+export function createFileServices(): FileServices {
+  return {} as FileServices;
+}

@@ -1,0 +1,5 @@
+import type { PrintServices } from "@/types/services/printing";
+
+export function createPrintServices(): PrintServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from "@/types/services/reminders";
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}

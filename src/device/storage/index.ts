@@ -1,0 +1,5 @@
+import type { StorageServices } from "@/types/services/storage";
+
+export function createStorageServices(): StorageServices {
+  return {};
+}
