@@ -1,6 +1,7 @@
 module.exports = function configureBabel(api) {
-  api.cache(true);
   return {
     presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
+    // Jest runs CommonJS, which has no `import()`.
+    plugins: api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : [],
   };
 };
