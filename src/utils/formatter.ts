@@ -26,7 +26,7 @@ export interface Formatter {
   formatQuantity(count: number, singular: string, plural?: string): string;
   /** `$84`, `$84.50` */
   formatPrice(price: Price): string;
-  /** `Feb 7`. Includes the year unless `referenceDate` is in the same year. */
+  /** `Feb 7`. Includes the year unless `referenceDate` implies it. */
   formatDate(date: CalendarDate, referenceDate?: CalendarDate): string;
   /** `Feb 7` */
   formatMonthDay(date: CalendarDate): string;
@@ -49,6 +49,7 @@ export interface Formatter {
 }
 
 const REFERENCE_SUNDAY = "2023-01-01";
+const IMPLIED_YEAR_RANGE_DAYS = 90;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 1440;
 
@@ -123,8 +124,9 @@ export function createFormatter(locale: LocaleInfo): Formatter {
       return getFormat(currency).format(amount);
     },
     formatDate(date, referenceDate) {
-      const isSameYear = date.slice(0, 4) === referenceDate?.slice(0, 4);
-      return isSameYear ? formatMonthDay(date) : formatFullDate(date);
+      return referenceDate && isYearImplied(date, referenceDate)
+        ? formatMonthDay(date)
+        : formatFullDate(date);
     },
     formatRelativeDateTime(dateTime, today) {
       const date = getDatePart(dateTime);
@@ -145,6 +147,14 @@ export function createFormatter(locale: LocaleInfo): Formatter {
       return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
     },
   };
+}
+
+/** True if `date` is in the year of `referenceDate`, or close enough to be unambiguous. */
+export function isYearImplied(date: CalendarDate, referenceDate: CalendarDate): boolean {
+  return (
+    date.slice(0, 4) === referenceDate.slice(0, 4) ||
+    Math.abs(getDayDifference(referenceDate, date)) <= IMPLIED_YEAR_RANGE_DAYS
+  );
 }
 
 function getHourCycle({ uses24HourClock }: LocaleInfo): "h23" | "h12" | undefined {

@@ -9,7 +9,8 @@ import { isSettled, isUpcoming, needsCheck } from "@/ledger/sessionStatus";
 import type { Pass } from "@/types/pass";
 import type { LocalDateTime } from "@/types/primitives";
 import type { Session } from "@/types/session";
-import { joinDetails } from "@/utils/formatter";
+import { getDatePart } from "@/utils/calendar";
+import { isYearImplied, joinDetails } from "@/utils/formatter";
 
 import { describeCancellation, getStatusLabel } from "./sessionText";
 
@@ -34,14 +35,13 @@ export function SessionSummary({
   const status = getStatusLabel(session, now);
   const time = formatter.formatTime(session.startTime);
   const result = isSettled(session) ? status : formatter.formatDuration(session.durationMin);
-  const isOtherYear = session.date.slice(0, 4) !== now.slice(0, 4);
   const showsCount = pass.kind === "count" && (scope === "pass" || isSettled(session));
 
   const detailLines = [
     scope === "agenda" &&
       joinDetails(time, result, pass.holderName && `For ${pass.holderName}`, pass.centerLabel),
     joinDetails(
-      isOtherYear && session.date.slice(0, 4),
+      !isYearImplied(session.date, getDatePart(now)) && session.date.slice(0, 4),
       describeCancellation(session, now, formatter),
       isCovered && "Already in the center's figure",
     ),
