@@ -5,6 +5,11 @@ export type Unsubscribe = () => void;
 export interface Clock {
   getLocalTime(): LocalDateTime;
   getUtcTime(): UtcTimestamp;
+  /**
+   * Returns the instant of `localTime` in the device's current zone. A time that a daylight-saving
+   * change skips or repeats resolves to the earlier instant.
+   */
+  convertToInstant(localTime: LocalDateTime): Date;
 }
 
 export interface LocaleInfo {
