@@ -2,9 +2,13 @@
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
 
 import { App } from "@/App";
 import { createDeviceServices } from "@/device/createDeviceServices";
+
+// The root layout hides the splash screen once the fonts and the stored data have loaded.
+preventAutoHideAsync();
 
 const services = createDeviceServices();
 

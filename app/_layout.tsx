@@ -1,10 +1,13 @@
 import { Stack } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { useStore } from "zustand";
 
 import { BackgroundTasks } from "@/components/BackgroundTasks";
 import { GestureRoot } from "@/components/ui/Swipeable";
 import { ThemeView } from "@/components/ui/ThemeView";
+import { useAppStore } from "@/context/AppContext";
 import { useAppFonts } from "@/hooks/useAppFonts";
 import { usePalette } from "@/hooks/usePalette";
 
@@ -16,7 +19,14 @@ const FORM_OPTIONS = { animation: "slide_from_bottom", animationDuration: 250 } 
 export default function RootLayout(): ReactNode {
   const canRenderText = useAppFonts();
   const palette = usePalette();
-  if (!canRenderText) return null;
+  const loadStatus = useStore(useAppStore(), (state) => state.loadStatus);
+  const isLoading = !canRenderText || loadStatus === "loading";
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading || loadStatus !== "ready") return null;
 
   return (
     <GestureRoot>

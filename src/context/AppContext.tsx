@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useState } from "react";
+import { createContext, type ReactNode, use, useLayoutEffect, useState } from "react";
 
 import { type AppStore, createAppStore } from "@/store/appStore";
 import { createOverlayStore, type OverlayStore } from "@/store/overlayStore";
@@ -26,6 +26,8 @@ export function AppProvider({ services, children }: Props): ReactNode {
     overlayStore: createOverlayStore(),
     formatter: createFormatter(services.locale),
   }));
+  // A layout effect starts loading before the first paint.
+  useLayoutEffect(() => value.store.connect(), [value]);
   return <AppContext value={value}>{children}</AppContext>;
 }
 

@@ -1,5 +1,9 @@
 import type { FileServices } from "@/types/services/files";
 
+import { exportFile } from "./exportFile";
+import { createFileStore } from "./fileStore";
+import { pickFiles } from "./pickFiles";
+
 export function createFileServices(): FileServices {
-  return {} as FileServices;
+  return { fileStore: createFileStore(), filePicker: { pickFiles }, fileExporter: { exportFile } };
 }

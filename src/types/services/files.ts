@@ -1,4 +1,7 @@
-/** Contract bytes, addressed by a relative file name. */
+/**
+ * Contract bytes, addressed by a relative file name. Write a file inside the `commit` update that
+ * adds its record: the repository removes every file that no committed `ContractFile.uri` names.
+ */
 export interface FileStore {
   writeFile(name: string, bytes: Uint8Array, mime: string): Promise<void>;
   /** Resolves to `undefined` if `name` does not exist. */
