@@ -4,6 +4,15 @@ import { idSchema, utcTimestampSchema } from "./primitives";
 import type { PickedFile } from "./services/files";
 
 export const PDF_MIME = "application/pdf";
+export const HEIF_MIME = "image/heif";
+/** The accepted MIME types, each with the extension of its stored file. */
+export const CONTRACT_EXTENSIONS: Record<string, string> = {
+  "image/jpeg": "jpg",
+  "image/png": "png",
+  "image/webp": "webp",
+  [HEIF_MIME]: "heic",
+  [PDF_MIME]: "pdf",
+};
 export const MAX_CONTRACT_MEGABYTES = 30;
 /** Later pages of a PDF are stored but not recognized. */
 export const MAX_RECOGNIZED_PAGES = 30;

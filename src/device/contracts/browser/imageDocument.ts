@@ -1,0 +1,25 @@
+import { HEIF_MIME, type Rotation } from "@/types/contractFile";
+import { RecognitionError } from "@/types/services/contracts";
+
+import type { PagedDocument } from "../recognizer";
+import { createOcrEngine } from "./ocrEngine";
+
+export async function openImageDocument(
+  blob: Blob,
+  mime: string | undefined,
+  rotationDeg: Rotation = 0,
+): Promise<PagedDocument> {
+  // Decoding applies the EXIF orientation. Only Safari decodes HEIF.
+  const bitmap = await createImageBitmap(blob).catch((error: unknown) => {
+    throw new RecognitionError(mime === HEIF_MIME ? "noDecoder" : "damaged", error);
+  });
+  const engine = createOcrEngine();
+  return {
+    pageCount: 1,
+    readPage: (_pageIndex, onProgress) => engine.readImage({ bitmap, rotationDeg }, onProgress),
+    async close() {
+      bitmap.close();
+      engine.terminate();
+    },
+  };
+}
