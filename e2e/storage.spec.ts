@@ -5,7 +5,10 @@ import { openApp } from "./support/storage";
 import { test } from "./support/test";
 
 test("a reload right after saving loses nothing", async ({ page }) => {
-  await openApp(page, { data: buildAppData([buildLedger({ pass: { id: "p1" } })]), path: "/pass/p1" });
+  await openApp(page, {
+    data: buildAppData([buildLedger({ pass: { id: "p1" } })]),
+    path: "/pass/p1",
+  });
 
   await addSession(page, "2027-01-11");
   await page.reload();

@@ -10,7 +10,12 @@ import { seedData } from "./storedData";
 type RenderOptions = SeedOptions & { url?: string; now?: string };
 
 /** Renders the whole app at `url` with the clock at `now`, and waits for the first screen. */
-export async function renderApp({ url = "/", now = NOW, data, services = createTestServices() }: RenderOptions = {}) {
+export async function renderApp({
+  url = "/",
+  now = NOW,
+  data,
+  services = createTestServices(),
+}: RenderOptions = {}) {
   if (data) await seedData(services, data);
   jest.useFakeTimers({ now: new Date(`${now}Z`) });
   const router = renderRouter("./app", {

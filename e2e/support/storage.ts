@@ -27,7 +27,11 @@ export async function openApp(
   { data, path = "/" }: { data?: AppData; path?: string } = {},
 ) {
   if (data) {
-    const services = { ...createStorageStandIns(), ...createFileStandIns(), createId: createTestId };
+    const services = {
+      ...createStorageStandIns(),
+      ...createFileStandIns(),
+      createId: createTestId,
+    };
     await seedData(services, data);
     await closeApp(page);
     await writeLocalStorage(page, [...services.primaryStore.values]);

@@ -19,6 +19,9 @@ export function createFileStore(): FileStore {
     readFile: async (name) => findFile(name)?.bytes(),
     getFileUri: async (name) => findFile(name)?.uri,
     removeFile: async (name) => removeIfExists(getFile(name)),
-    listFileNames: async () => getDirectory().list().map((entry) => entry.name),
+    listFileNames: async () =>
+      getDirectory()
+        .list()
+        .map((entry) => entry.name),
   };
 }

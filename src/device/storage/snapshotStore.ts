@@ -8,7 +8,14 @@ import type { KeyValueStore } from "@/types/services/storage";
 export function createSnapshotStore(): KeyValueStore {
   const getDirectory = once(() => ensureDirectory(Paths.document, "snapshot"));
   // Listing creates a native object per file, which is too slow to repeat after every save.
-  const getKeySet = once(() => new Set(getDirectory().list().map((entry) => entry.name)));
+  const getKeySet = once(
+    () =>
+      new Set(
+        getDirectory()
+          .list()
+          .map((entry) => entry.name),
+      ),
+  );
   const getFile = (key: string): File => new File(getDirectory(), key);
 
   return {

@@ -6,7 +6,11 @@ const REVISION_LOCK_PREFIX = "punchbook.revision.";
 /** Resolves, once the lock is held, to the function that releases it. */
 function acquireSharedLock(name: string): Promise<() => void> {
   return new Promise((resolve) => {
-    navigator.locks.request(name, { mode: "shared" }, () => new Promise<void>((release) => resolve(release)));
+    navigator.locks.request(
+      name,
+      { mode: "shared" },
+      () => new Promise<void>((release) => resolve(release)),
+    );
   });
 }
 
