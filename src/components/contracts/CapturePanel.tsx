@@ -1,29 +1,12 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { Notice } from "@/components/ui/Notice";
 import { useServices } from "@/context/AppContext";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { ContractCapture } from "@/hooks/useContractCapture";
 
+import { AlertNotice } from "./AlertNotice";
 import { CameraModal } from "./CameraModal";
 import { REJECTION_MESSAGES } from "./contractText";
-
-interface AlertProps {
-  title: string;
-  message: string;
-  children?: ReactNode;
-}
-
-function CaptureAlert(props: AlertProps): ReactNode {
-  useAnnouncement(`${props.title} ${props.message}`);
-  return (
-    <View role="alert">
-      <Notice tone="attention" {...props} />
-    </View>
-  );
-}
 
 function CameraDeniedAlert(): ReactNode {
   const { openSettings } = useServices().camera;
@@ -31,14 +14,14 @@ function CameraDeniedAlert(): ReactNode {
     ? "Allow it in Settings."
     : "Open your browser's site settings from the icon beside the address, and allow Camera.";
   return (
-    <CaptureAlert
+    <AlertNotice
       title="Camera access is off."
       message={`Punchbook needs camera permission to photograph a contract. ${instructions} Pick file still works.`}
     >
       {openSettings && (
         <Button isCompact icon="settings" label="Open settings" onPress={openSettings} />
       )}
-    </CaptureAlert>
+    </AlertNotice>
   );
 }
 
@@ -53,13 +36,13 @@ export function CapturePanel({ capture }: Props): ReactNode {
     <>
       {cameraAccess === "denied" && <CameraDeniedAlert />}
       {cameraAccess === "unavailable" && (
-        <CaptureAlert
+        <AlertNotice
           title="No camera is available."
           message="Check that one is connected, allowed in your settings and not in use by another app. Pick file still works."
         />
       )}
       {rejectedFiles.map(({ name, reason }, index) => (
-        <CaptureAlert
+        <AlertNotice
           key={index}
           title={`${name} wasn't added.`}
           message={REJECTION_MESSAGES[reason]}

@@ -1,7 +1,11 @@
 import { Platform } from "react-native";
 
 import type { RejectionReason } from "@/store/contractDrafts";
-import { MAX_CONTRACT_MEGABYTES, type RecognitionFailure } from "@/types/contractFile";
+import {
+  type ContractFile,
+  MAX_CONTRACT_MEGABYTES,
+  type RecognitionFailure,
+} from "@/types/contractFile";
 
 export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   empty: "The file is empty. Save or download it again.",
@@ -24,3 +28,9 @@ export const FAILURE_MESSAGES: Record<RecognitionFailure, string> = {
       : "This copy of the app has no text reader. Install the full app to read contracts.",
   unexpected: "The text reader stopped before it finished. Try again.",
 };
+
+/** Camera photos have no name, so they are numbered in the order of `files`. */
+export function getFileTitle(file: ContractFile, files: readonly ContractFile[]): string {
+  const photos = files.filter(({ originalName }) => originalName === undefined);
+  return file.originalName ?? `Page ${photos.indexOf(file) + 1}`;
+}

@@ -59,6 +59,13 @@ export function PassActions({ ledger, now, onUpdateBalance }: Props): ReactNode 
             className="grow"
             onPress={() => router.navigate(`/pass/${pass.id}/plan`)}
           />
+          <Button
+            isCompact
+            icon="file-text"
+            label="Contract"
+            className="grow"
+            onPress={() => router.navigate(`/pass/${pass.id}/contract`)}
+          />
         </View>
       </View>
     </View>

@@ -1,8 +1,9 @@
 import { Camera } from "expo-camera";
-import { File } from "expo-file-system";
 import { openSettings } from "expo-linking";
 
 import type { CameraService } from "@/types/services/contracts";
+
+import { openPickedFile } from "../files/pickedFile";
 
 export const camera: CameraService = {
   async requestAccess() {
@@ -11,16 +12,5 @@ export const camera: CameraService = {
   },
   hasAccess: async () => (await Camera.getCameraPermissionsAsync()).granted,
   openSettings: () => openSettings(),
-  async loadPhoto(uri) {
-    const file = new File(uri);
-    return {
-      name: file.name,
-      uri,
-      sizeBytes: file.size,
-      readBytes: async (start, end) => (await file.bytes()).subarray(start, end),
-      release() {
-        if (file.exists) file.delete();
-      },
-    };
-  },
+  loadPhoto: async (uri) => openPickedFile(uri, "photo.jpg"),
 };

@@ -1,5 +1,7 @@
 import type { CameraService } from "@/types/services/contracts";
 
+import { openPickedBlob } from "../files/pickedBlob";
+
 export const camera: CameraService = {
   async requestAccess() {
     try {
@@ -17,12 +19,6 @@ export const camera: CameraService = {
   },
   async loadPhoto(uri) {
     const blob = await (await fetch(uri)).blob();
-    return {
-      name: "photo.jpg",
-      uri,
-      sizeBytes: blob.size,
-      readBytes: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
-      release: () => URL.revokeObjectURL(uri),
-    };
+    return openPickedBlob(blob, "photo.jpg", uri);
   },
 };

@@ -36,7 +36,8 @@ async function readPages(
     reportProgress(1);
   }
 
-  const text = pageTexts.filter(Boolean).join("\n\n");
+  // A PDF can hold Hangul as separate letters, which search would not match.
+  const text = pageTexts.filter(Boolean).join("\n\n").normalize("NFC");
   if (text === "") throw new RecognitionError("noText");
   return text;
 }

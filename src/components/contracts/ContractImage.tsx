@@ -1,0 +1,69 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { Image, type ImageStyle, type LayoutRectangle, View } from "react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Icon } from "@/components/ui/Icon";
+import { useServices } from "@/context/AppContext";
+import type { ContractFile, Rotation } from "@/types/contractFile";
+
+import { FAILURE_MESSAGES } from "./contractText";
+
+const DECODING_MESSAGE = "This image can't be shown here. Share it to open it in another app.";
+
+/** Returns the style of an image that fills `frame` once it is rotated. */
+function getRotatedStyle(frame: LayoutRectangle, rotationDeg: Rotation = 0): ImageStyle {
+  const isSideways = rotationDeg % 180 !== 0;
+  return {
+    width: isSideways ? frame.height : frame.width,
+    height: isSideways ? frame.width : frame.height,
+    transform: [{ rotate: `${rotationDeg}deg` }],
+  };
+}
+
+interface Props {
+  file: ContractFile;
+  isThumbnail?: boolean;
+}
+
+/** Fills its parent with the stored image. */
+export function ContractImage({ file, isThumbnail }: Props): ReactNode {
+  const { fileStore } = useServices();
+  const [uri, setUri] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [frame, setFrame] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    const reportMissingFile = (): void => setErrorMessage(FAILURE_MESSAGES.missingFile);
+    fileStore
+      .getFileUri(file.uri)
+      .then((fileUri) => (fileUri ? setUri(fileUri) : reportMissingFile()), reportMissingFile);
+  }, [file.uri, fileStore]);
+
+  if (errorMessage !== undefined) {
+    return isThumbnail ? (
+      <Icon name="image" size={22} color="soft" />
+    ) : (
+      <EmptyState icon="image" title="No picture to show" message={errorMessage} />
+    );
+  }
+
+  return (
+    <View
+      className="absolute inset-0 items-center justify-center"
+      onLayout={(event) => setFrame(event.nativeEvent.layout)}
+    >
+      {uri !== undefined && frame && (
+        <Image
+          accessible={!isThumbnail}
+          aria-label={isThumbnail ? undefined : "The contract page"}
+          source={{ uri }}
+          resizeMode={isThumbnail ? "cover" : "contain"}
+          // Android would otherwise decode at the view's size, which blurs a zoomed page.
+          resizeMethod={isThumbnail ? "resize" : "scale"}
+          style={getRotatedStyle(frame, file.rotationDeg)}
+          onError={() => setErrorMessage(DECODING_MESSAGE)}
+        />
+      )}
+    </View>
+  );
+}
