@@ -10,12 +10,26 @@ interface Props {
   summary?: string;
   /** Expands the content, for example when a field inside has an error. */
   mustExpand?: boolean;
+  /** Expands the content once for each new defined value. The user can still collapse it. */
+  expandKey?: object;
   children: ReactNode;
 }
 
-export function Disclosure({ title, summary, mustExpand = false, children }: Props): ReactNode {
+export function Disclosure({
+  title,
+  summary,
+  mustExpand = false,
+  expandKey,
+  children,
+}: Props): ReactNode {
   const [isExpanded, setIsExpanded] = useState(mustExpand);
+  const [handledKey, setHandledKey] = useState<object>();
+
   if (mustExpand && !isExpanded) setIsExpanded(true);
+  if (expandKey && expandKey !== handledKey) {
+    setHandledKey(expandKey);
+    setIsExpanded(true);
+  }
 
   return (
     <View className="gap-3">
