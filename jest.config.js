@@ -5,7 +5,12 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@test/(.*)$": "<rootDir>/test/$1",
+      // `ics` requires nanoid, whose react-native export is an ES module.
+      "^nanoid$": require.resolve("nanoid"),
+    },
     modulePathIgnorePatterns: ["<rootDir>/dist/"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     testMatch,
