@@ -1,11 +1,10 @@
 /**
  * Arithmetic on zone-less dates and times. Every value is evaluated as UTC, so neither the device's
- * zone nor a daylight-saving change can affect a result.
+ * zone nor a daylight-saving change can affect a result. That rules out `addDays` and `addMonths`
+ * of date-fns, which use the device's zone.
  */
-import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { addDays } from "date-fns/addDays";
+import { addMilliseconds } from "date-fns/addMilliseconds";
 import { addMinutes } from "date-fns/addMinutes";
-import { addMonths } from "date-fns/addMonths";
 import { millisecondsInDay } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
@@ -16,7 +15,7 @@ const DATE_LENGTH = "yyyy-MM-dd".length;
 
 /** Returns a `Date` whose UTC fields equal the fields of `value`. */
 export function toUtcDate(value: CalendarDate | LocalDateTime): Date {
-  return new UTCDateMini(value.length === DATE_LENGTH ? value : `${value}Z`);
+  return new Date(value.length === DATE_LENGTH ? value : `${value}Z`);
 }
 
 /** The inverse of `toUtcDate`. */
@@ -53,12 +52,16 @@ export function getWeekday(date: CalendarDate): Weekday {
 }
 
 export function shiftDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return getDatePart(fromUtcDate(addDays(toUtcDate(date), dayCount)));
+  return getDatePart(fromUtcDate(addMilliseconds(toUtcDate(date), dayCount * millisecondsInDay)));
 }
 
 /** Clamps to the last day of a shorter month. */
 export function shiftMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return getDatePart(fromUtcDate(addMonths(toUtcDate(date), monthCount)));
+  const shifted = toUtcDate(date);
+  // Day 0 of the next month is the last day of the target month.
+  shifted.setUTCMonth(shifted.getUTCMonth() + monthCount + 1, 0);
+  shifted.setUTCDate(Math.min(getDayOfMonth(date), shifted.getUTCDate()));
+  return getDatePart(fromUtcDate(shifted));
 }
 
 export function shiftMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {
@@ -66,7 +69,7 @@ export function shiftMinutes(dateTime: LocalDateTime, minuteCount: number): Loca
 }
 
 export function shiftMilliseconds(dateTime: LocalDateTime, durationMs: number): LocalDateTime {
-  return fromUtcDate(new Date(toUtcDate(dateTime).getTime() + durationMs));
+  return fromUtcDate(addMilliseconds(toUtcDate(dateTime), durationMs));
 }
 
 /** Returns `end` minus `start` in days. */

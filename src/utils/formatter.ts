@@ -64,7 +64,7 @@ export function createFormatter(locale: LocaleInfo): Formatter {
           timeZone: "UTC",
         }),
     );
-    return memoize((value: string) => getFormat().format(toUtcDate(value).getTime()));
+    return memoize((value: string) => getFormat().format(toUtcDate(value)));
   }
 
   const getCountFormat = once(

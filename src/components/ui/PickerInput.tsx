@@ -53,7 +53,7 @@ export function PickerInput({
     const now = clock.getLocalTime();
     const parts = { date: getDatePart(now), time: getTimePart(now) };
     if (value !== "") parts[mode] = value;
-    const selection = new Date(toUtcDate(combineDateTime(parts.date, parts.time)).getTime());
+    const selection = toUtcDate(combineDateTime(parts.date, parts.time));
 
     if (Platform.OS === "ios") return setIosSelection(selection);
     DateTimePickerAndroid.open({
