@@ -5,14 +5,22 @@ import { type ReactNode, useEffect } from "react";
 import { useStore } from "zustand";
 
 import { BackgroundTasks } from "@/components/BackgroundTasks";
+import { CrashScreen, RouteCrashScreen } from "@/components/storage/CrashScreen";
+import { LoadFailureScreen } from "@/components/storage/LoadFailureScreen";
+import { RecoveryToast } from "@/components/storage/RecoveryToast";
 import { GestureRoot } from "@/components/ui/Swipeable";
 import { ThemeView } from "@/components/ui/ThemeView";
 import { useAppStore } from "@/context/AppContext";
 import { useAppFonts } from "@/hooks/useAppFonts";
 import { usePalette } from "@/hooks/usePalette";
 
-/** Keeps the tabs under any screen that is opened by a link, so that Back has a target. */
-export const unstable_settings = { anchor: "(tabs)" };
+export const unstable_settings = {
+  // Keeps the tabs under any screen that is opened by a link, so that Back has a target.
+  anchor: "(tabs)",
+  screenErrorBoundary: RouteCrashScreen,
+};
+
+export const ErrorBoundary = CrashScreen;
 
 const FORM_OPTIONS = { animation: "slide_from_bottom", animationDuration: 250 } as const;
 
@@ -26,7 +34,8 @@ export default function RootLayout(): ReactNode {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
 
-  if (isLoading || loadStatus !== "ready") return null;
+  if (isLoading) return null;
+  if (loadStatus !== "ready") return <LoadFailureScreen failure={loadStatus} />;
 
   return (
     <GestureRoot>
@@ -40,6 +49,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="session/new" options={FORM_OPTIONS} />
         </Stack>
         <BackgroundTasks />
+        <RecoveryToast />
       </ThemeView>
     </GestureRoot>
   );

@@ -6,6 +6,7 @@ import { EmptyPassList } from "@/components/pass/EmptyPassList";
 import { HolderFilter } from "@/components/pass/HolderFilter";
 import { PassCard } from "@/components/pass/PassCard";
 import { RemindersOffBanner } from "@/components/reminders/RemindersOffBanner";
+import { StorageNotices } from "@/components/storage/StorageNotices";
 import { IconButton } from "@/components/ui/IconButton";
 import { OptionGroup, toOptions } from "@/components/ui/OptionGroup";
 import { Screen } from "@/components/ui/Screen";
@@ -24,7 +25,7 @@ const FILTER_OPTIONS = toOptions<PassFilter>({
 });
 
 export default function PassListRoute(): ReactNode {
-  const { data, now } = useScreenState();
+  const { data, now, damage } = useScreenState();
   const { formatLongDate } = useFormatter();
   const [filter, setFilter] = useState<PassFilter>("active");
   const [ledgers, holderSelection] = useHolderFilter(data.ledgers);
@@ -57,6 +58,7 @@ export default function PassListRoute(): ReactNode {
           <HolderFilter {...holderSelection} />
         </View>
       )}
+      <StorageNotices />
       <RemindersOffBanner />
     </>
   );
@@ -69,7 +71,9 @@ export default function PassListRoute(): ReactNode {
         renderItem={(summary) => <PassCard summary={summary} />}
         initialItemCount={3}
         header={header}
-        empty={<EmptyPassList filter={hasPasses ? filter : undefined} />}
+        empty={
+          <EmptyPassList filter={hasPasses ? filter : undefined} hasDamage={damage !== undefined} />
+        }
       />
     </Screen>
   );

@@ -18,6 +18,8 @@ export function createRootStore(services: RepositoryServices): RootStore {
   const { primaryStore, storageCoordinator } = services;
   let committedValue: string | undefined;
   let failedValue: string | undefined;
+  /** An announced revision that never arrived, as after the user has cleared the site's data. */
+  let timedOutRevision: number | undefined;
 
   /** iOS keeps a failed write readable, and persists it together with the next successful one. */
   async function rollBackFailedWrite(): Promise<void> {
@@ -53,8 +55,10 @@ export function createRootStore(services: RepositoryServices): RootStore {
       // A browser can grant the lock before the last holder's localStorage writes reach this tab.
       const announcedRevision = await storageCoordinator.getAnnouncedRevision();
       let root = await readVisibleRoot();
-      while (root && root.revision < announcedRevision && (await waitForRootChange()))
+      while (root && root.revision < announcedRevision && announcedRevision !== timedOutRevision) {
+        if (!(await waitForRootChange())) timedOutRevision = announcedRevision;
         root = await readVisibleRoot();
+      }
       return root;
     },
 

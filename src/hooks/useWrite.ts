@@ -1,9 +1,13 @@
 import { useCallback } from "react";
 
+import { ValueTooLargeError } from "@/types/storageErrors";
+
 import { useToast } from "./useToast";
 
 const WRITE_FAILED_MESSAGE =
   "Couldn't save, so nothing was changed. Free up some storage and try again.";
+const TOO_LARGE_MESSAGE =
+  "Couldn't save, so nothing was changed. A note or text is over the 1 MB limit.";
 
 /** Returns a function that runs a write and resolves to its success. A failure shows a toast. */
 export function useWrite(): (write: () => Promise<unknown>) => Promise<boolean> {
@@ -15,7 +19,9 @@ export function useWrite(): (write: () => Promise<unknown>) => Promise<boolean> 
         return true;
       } catch (error) {
         console.warn("Write failed.", error);
-        showToast({ message: WRITE_FAILED_MESSAGE, isError: true });
+        const message =
+          error instanceof ValueTooLargeError ? TOO_LARGE_MESSAGE : WRITE_FAILED_MESSAGE;
+        showToast({ message, isError: true });
         return false;
       }
     },

@@ -12,5 +12,6 @@ export const settingsSchema = v.object({
   morningTime: clockTimeSchema,
   expiryEnabled: v.optional(v.boolean(), true),
   lastBackupAt: v.optional(utcTimestampSchema),
+  backupSuggestionDismissedAt: v.optional(utcTimestampSchema),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -97,5 +97,6 @@ export function createFileStandIns() {
     fileStore: createMemoryFileStore(),
     filePicker: createQueuedFilePicker(),
     fileExporter: createRecordingFileExporter(),
+    removeTemporaryFiles: async () => {},
   };
 }

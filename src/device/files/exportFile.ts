@@ -4,8 +4,7 @@ import { shareAsync } from "expo-sharing";
 import type { ChunkProducer, FileExporter } from "@/types/services/files";
 
 import { ensureDirectory, removeIfExists } from "./fileSystem";
-
-const EXPORT_DIRECTORY_NAME = "exports";
+import { EXPORT_DIRECTORY_NAME } from "./temporaryFiles";
 
 async function writeChunks(file: File, produceChunks: ChunkProducer): Promise<void> {
   file.create();
@@ -19,7 +18,7 @@ async function writeChunks(file: File, produceChunks: ChunkProducer): Promise<vo
 
 export const exportFile: FileExporter["exportFile"] = async ({ name, mime, content }) => {
   // The receiving app can still be reading after `shareAsync` resolves, so a file stays until the
-  // next export.
+  // next export or start of the app.
   removeIfExists(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
   const file = new File(ensureDirectory(Paths.cache, EXPORT_DIRECTORY_NAME), name);
   if (typeof content === "function") await writeChunks(file, content);

@@ -45,4 +45,6 @@ export interface FileServices {
   fileStore: FileStore;
   filePicker: FilePicker;
   fileExporter: FileExporter;
+  /** Deletes the cached copies of picked, photographed and exported files. */
+  removeTemporaryFiles: () => Promise<void>;
 }
