@@ -4,7 +4,10 @@ import { createFileStandIns } from "@test/standIns/files";
 import { createStorageStandIns } from "@test/standIns/storage";
 import { seedData } from "@test/storedData";
 
+import { ROOT_KEY } from "@/db/keys";
 import type { AppData } from "@/types/appData";
+
+import { pressButton } from "./actions";
 
 const BLANK_PATH = "/blank.html";
 
@@ -38,4 +41,38 @@ export async function openApp(
   }
   await page.goto(path);
   await expect(page.getByRole("heading").first()).toBeVisible();
+}
+
+export function readLocalStorage(page: Page) {
+  return page.evaluate(() => Object.entries<string>(localStorage).sort());
+}
+
+/** Resolves to the keys of one of the app's IndexedDB databases, or `[]` if it does not exist. */
+export function listDatabaseKeys(page: Page, name: "punchbook-snapshot" | "punchbook-contracts") {
+  return page.evaluate(async (databaseName) => {
+    const databases = await indexedDB.databases();
+    if (!databases.some((database) => database.name === databaseName)) return [];
+    const getResult = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await getResult(indexedDB.open(databaseName));
+    const [storeName] = database.objectStoreNames;
+    const keys = await getResult(
+      database.transaction(storeName).objectStore(storeName).getAllKeys(),
+    );
+    database.close();
+    return keys as string[];
+  }, name);
+}
+
+export async function waitForSnapshot(page: Page) {
+  const rootValue = await page.evaluate((key) => localStorage.getItem(key), ROOT_KEY);
+  await expect
+    .poll(() => listDatabaseKeys(page, "punchbook-snapshot"))
+    .toContain(JSON.parse(rootValue!).content.indexKey);
+}
+
+export async function pickBackup(page: Page, bytes: Uint8Array, name = "backup.zip") {
+  const chooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Restore from backup");
+  await (await chooser).setFiles({ name, mimeType: "application/zip", buffer: Buffer.from(bytes) });
 }

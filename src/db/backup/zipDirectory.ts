@@ -99,15 +99,18 @@ function parseDirectory(view: DataView): ZipEntry[] {
 
 /** Lists the entries of `file`, and rejects if their declared sizes exceed the backup limits. */
 export async function listZipEntries(file: PickedFile): Promise<ZipEntry[]> {
+  const { start, length } = await locateDirectory(file);
+  const directory = await readView(file, start, length);
+  let entries: ZipEntry[];
   try {
-    const { start, length } = await locateDirectory(file);
-    const entries = parseDirectory(await readView(file, start, length));
-    const totalBytes = entries.reduce((total, entry) => total + entry.unpackedBytes, 0);
-    for (const { packedBytes, unpackedBytes } of entries)
-      assertByteLimits(Math.max(packedBytes, unpackedBytes), totalBytes);
-    return entries;
-  } catch (error) {
-    // `DataView` throws a `RangeError` for an offset outside the directory.
-    throw error instanceof RangeError ? new BackupError({ type: "truncated" }) : error;
+    entries = parseDirectory(directory);
+  } catch {
+    // `DataView` throws for an offset outside the directory.
+    throw new BackupError({ type: "truncated" });
   }
+
+  const totalBytes = entries.reduce((total, entry) => total + entry.unpackedBytes, 0);
+  for (const { packedBytes, unpackedBytes } of entries)
+    assertByteLimits(Math.max(packedBytes, unpackedBytes), totalBytes);
+  return entries;
 }
