@@ -2,6 +2,10 @@ import { createContext, type ReactNode, use, useLayoutEffect, useState } from "r
 
 import { type AppStore, createAppStore } from "@/store/appStore";
 import { createOverlayStore, type OverlayStore } from "@/store/overlayStore";
+import {
+  createReminderPermissionStore,
+  type ReminderPermissionStore,
+} from "@/store/reminderPermissionStore";
 import type { Services } from "@/types/services";
 import { createFormatter, type Formatter } from "@/utils/formatter";
 
@@ -9,6 +13,7 @@ interface AppContextValue {
   services: Services;
   store: AppStore;
   overlayStore: OverlayStore;
+  reminderPermissionStore: ReminderPermissionStore;
   formatter: Formatter;
 }
 
@@ -24,6 +29,7 @@ export function AppProvider({ services, children }: Props): ReactNode {
     services,
     store: createAppStore(services),
     overlayStore: createOverlayStore(),
+    reminderPermissionStore: createReminderPermissionStore(services),
     formatter: createFormatter(services.locale),
   }));
   // A layout effect starts loading before the first paint.
@@ -51,4 +57,8 @@ export function useOverlayStore(): OverlayStore {
 
 export function useFormatter(): Formatter {
   return useAppContext().formatter;
+}
+
+export function useReminderPermissionStore(): ReminderPermissionStore {
+  return useAppContext().reminderPermissionStore;
 }
