@@ -1,6 +1,2 @@
-import noop from "lodash/noop";
-
-/** Phones have no page unload or history stack to guard. See the `.web.ts` implementation. */
-export function useBrowserLeaveGuard(_hasChanges: boolean): () => void {
-  return noop;
-}
+/** Phones have no page unload or browser history to guard. See the `.web.ts` implementation. */
+export function useBrowserLeaveGuard(_hasChanges: boolean): void {}

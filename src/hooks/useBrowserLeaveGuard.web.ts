@@ -1,24 +1,24 @@
-import { useCallback, useEffect, useRef } from "react";
-
-function preventUnload(event: BeforeUnloadEvent): void {
-  event.preventDefault();
-}
+import { router } from "expo-router";
+import { useEffect } from "react";
 
 /**
- * Guards against reloading or closing the tab while `hasChanges`. The returned function reverts
- * the browser's Back, which changes the URL before the navigator can prevent it.
+ * The router handles the browser's Back as a root reset, which `usePreventRemove` does not see.
+ * This cancels the traversal and repeats it as an ordinary navigation.
  */
-export function useBrowserLeaveGuard(hasChanges: boolean): () => void {
-  const formUrl = useRef<string>(undefined);
+function redirectTraversal(event: NavigateEvent): void {
+  if (event.navigationType !== "traverse" || !event.cancelable) return;
+  event.preventDefault();
+  router.back();
+}
 
+/** While `hasChanges`, guards against a reload, closing the tab and the browser's Back. */
+export function useBrowserLeaveGuard(hasChanges: boolean): void {
   useEffect(() => {
     if (!hasChanges) return;
-    formUrl.current = location.href;
-    addEventListener("beforeunload", preventUnload);
-    return () => removeEventListener("beforeunload", preventUnload);
+    const controller = new AbortController();
+    const { signal } = controller;
+    window.navigation?.addEventListener("navigate", redirectTraversal, { signal });
+    window.addEventListener("beforeunload", (event) => event.preventDefault(), { signal });
+    return () => controller.abort();
   }, [hasChanges]);
-
-  return useCallback(() => {
-    if (location.href !== formUrl.current) history.forward();
-  }, []);
 }

@@ -12,15 +12,11 @@ import { useDiscardConfirmation } from "./useDiscardConfirmation";
 export function useLeaveGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
-  const restoreHistoryEntry = useBrowserLeaveGuard(hasChanges);
+  useBrowserLeaveGuard(hasChanges);
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (!isLeaveAllowed.current) {
-      restoreHistoryEntry();
-      if (!(await confirmDiscard())) return;
-    }
-    navigation.dispatch(data.action);
+    if (isLeaveAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return useCallback(() => {
