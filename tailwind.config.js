@@ -25,9 +25,13 @@ module.exports = {
       display: ["1.875rem", "2.375rem"],
     },
     extend: {
-      colors: Object.fromEntries(
-        Object.keys(palette.light).map((token) => [token, `var(--color-${token})`]),
-      ),
+      colors: {
+        ...Object.fromEntries(
+          Object.keys(palette.light).map((token) => [token, `var(--color-${token})`]),
+        ),
+        // Tailwind's base styles color an empty input with gray-400, which lacks contrast.
+        gray: { 400: "var(--color-quiet)" },
+      },
       borderRadius: { card: "16px", control: "12px" },
       maxWidth: { column: "600px" },
       keyframes: {

@@ -55,7 +55,7 @@ test("dates past the balance are flagged", () => {
 });
 
 test("dates past the expiry are flagged", () => {
-  expect(listDays({}, {}, "isOutsideValidity")).toEqual(["02-08", "02-10"]);
+  expect(listDays({}, {}, "isPastExpiry")).toEqual(["02-08", "02-10"]);
 });
 
 test("listing stops just past the limit", () => {

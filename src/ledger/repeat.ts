@@ -4,7 +4,6 @@ import { combineDateTime, getWeekday, shiftDays } from "@/utils/calendar";
 
 import { isHeldDate } from "./holds";
 import { summarizePass } from "./summary";
-import { isWithinValidity } from "./validity";
 
 export const MAX_REPEAT_COUNT = 200;
 
@@ -26,7 +25,8 @@ export interface Occurrence {
   isIncluded: boolean;
   isDuplicate: boolean;
   isPastBalance: boolean;
-  isOutsideValidity: boolean;
+  isBeforeStart: boolean;
+  isPastExpiry: boolean;
 }
 
 /**
@@ -71,7 +71,8 @@ export function listOccurrences(
       isIncluded,
       isDuplicate,
       isPastBalance: takesCount && availableCount < 1,
-      isOutsideValidity: !isWithinValidity(pass, date),
+      isBeforeStart: date < pass.startDate,
+      isPastExpiry: date > validity.expiryDate,
     });
     if (isIncluded) includedCount += 1;
     if (takesCount) availableCount -= 1;

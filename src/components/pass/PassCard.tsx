@@ -94,26 +94,24 @@ export const PassCard = memo(function PassCard({ summary }: Props): ReactNode {
         onPress={() => router.navigate(`/pass/${pass.id}`)}
         className="gap-2.5 rounded-card border border-hairline bg-card p-gutter active:opacity-70"
       >
-        <View className="gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Text variant="heading" className="max-w-full">
-              {pass.name}
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <View className="min-w-[50%] flex-1 gap-0.5">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+              <Text variant="heading" className="max-w-full">
+                {pass.name}
+              </Text>
+              <StatusPills summary={summary} />
+            </View>
+            <Text variant="caption" color="quiet">
+              {describePass(pass)}
             </Text>
-            <StatusPills summary={summary} />
           </View>
-          <Text variant="caption" color="quiet">
-            {describePass(pass)}
-          </Text>
+          {!balance && <ExpiryLabel summary={summary} />}
         </View>
         {balance ? (
           <CountDetails summary={summary} balance={balance} />
         ) : (
-          <View className="flex-row items-center gap-4">
-            <View className="flex-1">
-              <TermProgress summary={summary} />
-            </View>
-            <ExpiryLabel summary={summary} />
-          </View>
+          <TermProgress summary={summary} />
         )}
       </Pressable>
     </Entrance>

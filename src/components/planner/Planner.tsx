@@ -54,7 +54,7 @@ export function Planner({ ledger, now }: LedgerProps): ReactNode {
         canAdd && (
           <Button
             isCompact
-            className="mr-[10px]"
+            variant="plain"
             icon="plus"
             label="Compare"
             onPress={editor.addScenario}

@@ -14,7 +14,8 @@ function describeFlags(occurrence: Occurrence, overlap: Booking | undefined): st
   return joinDetails(
     occurrence.isDuplicate ? "Already has a session" : overlap && `Overlaps ${overlap.pass.name}`,
     occurrence.isPastBalance && "Past the balance",
-    occurrence.isOutsideValidity && "Outside the pass's dates",
+    occurrence.isBeforeStart && "Before the start",
+    occurrence.isPastExpiry && "Past the expiry",
   );
 }
 

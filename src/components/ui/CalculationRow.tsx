@@ -20,7 +20,7 @@ export function CalculationRow({ label, value, isTotal, testID }: Props): ReactN
       >
         {label}
       </Text>
-      <Text variant="figure" testID={testID}>
+      <Text variant="figure" className="max-w-[70%] shrink-0 text-right" testID={testID}>
         {value}
       </Text>
     </View>

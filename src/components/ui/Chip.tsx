@@ -18,9 +18,12 @@ export function Chip({ label, isSelected, onPress }: Props): ReactNode {
       className="min-h-touch min-w-touch max-w-full justify-center rounded-full py-1 active:opacity-60"
     >
       <View
-        className={`items-center rounded-[20px] border px-3 py-[7px] ${isSelected ? "border-strong bg-strong" : "border-hairline"}`}
+        className={`items-center rounded-[20px] border px-3 py-2 ${isSelected ? "border-strong bg-strong" : "border-hairline"}`}
       >
-        <Text variant={isSelected ? "bodyStrong" : "body"} color={isSelected ? "page" : "soft"}>
+        <Text
+          variant={isSelected ? "captionStrong" : "caption"}
+          color={isSelected ? "page" : "soft"}
+        >
           {label}
         </Text>
       </View>

@@ -32,7 +32,8 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        // Unlike View, React Native's Switch does not translate `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: palette.outline, true: palette.good }}

@@ -31,19 +31,23 @@ export function TitleBar({ title, subtitle, overline, actions }: TitleBarProps):
   }
 
   return (
-    <View className="flex-row items-start pb-2 pl-[2px] pr-[6px] pt-3">
-      <IconButton icon="chevron-left" label="Back" onPress={goBack} />
-      <View className="min-h-touch flex-1 pr-2 pt-[7px]">
-        <Text variant="title" headingLevel={1}>
+    <View className="pb-2 pt-3">
+      <View className="flex-row items-start pl-[2px] pr-[6px]">
+        <IconButton icon="chevron-left" label="Back" onPress={goBack} />
+        <Text variant="title" headingLevel={1} className="flex-1 pb-[7px] pr-2 pt-[7px]">
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" color="quiet">
-            {subtitle}
-          </Text>
-        ) : null}
+        {actions}
       </View>
-      {actions}
+      {subtitle ? (
+        <Text
+          variant="caption"
+          color="quiet"
+          className="pointer-events-none -mt-[5px] pl-[46px] pr-gutter"
+        >
+          {subtitle}
+        </Text>
+      ) : null}
     </View>
   );
 }
