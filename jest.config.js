@@ -8,6 +8,9 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
       "^@test/(.*)$": "<rootDir>/test/$1",
+      // The entry that Metro resolves. Babel cannot find the worklets in the CommonJS build.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
       // `ics` requires nanoid, whose react-native export is an ES module.
       "^nanoid$": require.resolve("nanoid"),
     },

@@ -18,7 +18,7 @@ export async function expectNoAxeViolations(page: Page) {
     // Legacy mode runs in the page itself instead of opening a second one, which is faster.
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const descriptions = violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${colorScheme}: ${id}: ${node.html}`),
+      nodes.map((node) => `${colorScheme}: ${id}: ${node.html} ${node.failureSummary}`),
     );
     expect(descriptions).toEqual([]);
   }
