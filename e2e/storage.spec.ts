@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { buildAppData, buildCheck, buildLedger, buildSession } from "@test/builders";
+import { buildSync } from "esbuild";
 
 import { encodeValue } from "@/db/envelope";
 import { ROOT_KEY } from "@/db/keys";
@@ -169,6 +170,27 @@ test("two tabs that save at the same moment both show both sessions", async ({ p
   for (const tab of tabs) await expectFigures(tab, { bookable: 5 });
   await page.reload();
   await expect(getVisible(page, "session-row")).toHaveCount(3);
+});
+
+test("three tabs that commit as fast as they can lose no write", async ({ context }) => {
+  const { outputFiles } = buildSync({
+    entryPoints: ["e2e/support/commitLoop.ts"],
+    globalName: "commitLoop",
+    resolveExtensions: [".web.ts", ".ts", ".js"],
+    bundle: true,
+    write: false,
+  });
+  const tabs = [await context.newPage(), await context.newPage(), await context.newPage()];
+  for (const tab of tabs) {
+    await closeApp(tab);
+    await tab.addScriptTag({ content: outputFiles[0].text });
+  }
+
+  const sessionCounts = await Promise.all(
+    tabs.map((tab) => tab.evaluate<number>("commitLoop.addSessions(60)")),
+  );
+
+  expect(Math.max(...sessionCounts)).toBe(180);
 });
 
 test("a crashed screen offers a way back to the passes", async ({ page, violations }) => {

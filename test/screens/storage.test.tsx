@@ -1,0 +1,70 @@
+import { zipBackup } from "@test/backups";
+import { buildAppData, buildLedger } from "@test/builders";
+import { createTestServices } from "@test/createTestServices";
+import { renderApp } from "@test/renderApp";
+import { buildPickedFile } from "@test/standIns/files";
+import { readStoredData, seedData } from "@test/storedData";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+const data = buildAppData([buildLedger()]);
+const FIVE_WEEKS_LATER = "2027-02-05T12:00:00.000";
+const SUGGESTION_TEXT = "No backup in the last 30 days.";
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
+}
+
+test("the empty first screen restores a backup and releases the picked file", async () => {
+  const { services } = await renderApp();
+  const file = buildPickedFile("backup.zip", zipBackup());
+  services.filePicker.queue.push([file]);
+
+  await pressButton("Restore from backup");
+  await pressButton("Restore");
+
+  expect(await screen.findByText("Restored 1 pass")).toBeOnTheScreen();
+  expect(screen.getByText("Reformer 20")).toBeOnTheScreen();
+  expect(file.isReleased).toBe(true);
+});
+
+test.each([
+  ["Back up", ["punchbook-backup-2027-02-05.zip"]],
+  ["Not now", []],
+])("%s clears the backup suggestion", async (buttonName, expectedFileNames) => {
+  const { services } = await renderApp({ data, now: FIVE_WEEKS_LATER });
+  expect(screen.getByText(SUGGESTION_TEXT)).toBeOnTheScreen();
+
+  await pressButton(buttonName);
+
+  await waitFor(() => expect(screen.queryByText(SUGGESTION_TEXT)).not.toBeOnTheScreen());
+  expect(services.fileExporter.exportedFiles.map(({ name }) => name)).toEqual(expectedFileNames);
+});
+
+test("Delete all data asks first and ends on the empty pass list", async () => {
+  const { services } = await renderApp({ data, url: "/settings" });
+
+  await pressButton("Delete all data");
+  await pressButton("Delete everything");
+
+  expect(await screen.findByText("No passes yet")).toBeOnTheScreen();
+  expect((await readStoredData(services)).ledgers.size).toBe(0);
+});
+
+test("Try again opens the linked screen once the store is readable", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  const services = createTestServices();
+  await seedData(services, data);
+  const readSpies = (["multiGet", "getAllKeys"] as const).map((method) =>
+    jest.spyOn(services.primaryStore, method).mockRejectedValue(new Error("Database is locked")),
+  );
+  await renderApp({ services, url: "/settings" });
+  expect(screen.getByText("Your data couldn't be opened")).toBeOnTheScreen();
+
+  for (const spy of readSpies) spy.mockRestore();
+  await pressButton("Try again");
+
+  expect(await screen.findByText("No backup yet")).toBeOnTheScreen();
+});
