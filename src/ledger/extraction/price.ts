@@ -1,0 +1,84 @@
+import type { Price } from "@/types/pass";
+
+import type { ContractDocument } from "./document";
+import { type Finding, selectBest } from "./findings";
+import { findAmounts, type MoneyMention } from "./money";
+import { compose, findLastLabel, matchAny, removeMatches } from "./patterns";
+
+const PRICE_WORD = matchAny(
+  /\b(?:price|fees?|costs?|amount|tuition|investment|dues|sum|charge|payment)\b/,
+  /금액|가격|비용|요금|대금|회비|판매가|(?:수강|수업|이용|강습|레슨|교습|과외|교육)[료비]/,
+);
+const PAID_WORD =
+  /\b(?:paid|payable|due|charged|received|pays?)\b|(?:결제|납부|입금|승인|청구|받은)액?/;
+const LABEL_END = compose`(?: ?(?:${PRICE_WORD}|${PAID_WORD}))*`;
+const UNIT = /(?:session|class|lesson|visit|hour|hr|week|month|mo)\b/;
+const UNRELATED_ITEM = matchAny(
+  compose`(?:per|each|single) (?:[a-z]+ )?${UNIT}|\b(?:unit|rate|hourly|monthly|weekly|drop-in)\b|@`,
+  /\b(?:tax|vat|[gh]st|discount|sav(?:e|ings?)|regular|list|usual|normal|was|value|worth|change)\w{0,2}\b/,
+  /\b(?:registration|enrol+ment|joining|initiation|admin\w*|sign-up|booking|processing) (?:fee|charge)/,
+  /\b(?:locker|towel|materials?|books?|late|cancel\w*|no-show|transfer fee|freez\w*|lost|replace\w*|guest)\b/,
+  /회당|(?<!\d)1회|시간당|단가|정상가?|정가|할인|부가세|세액|공급가액?|과세|거스름/,
+  /가입비|입회[비금]|입학금|교재비?|재료비|[락라]커|사물함|운동복|수수료|위약금|양도|보증금/,
+);
+
+const LABELS = {
+  final: matchAny(
+    compose`(?:grand total|(?:final|net|discounted) (?:total|${PRICE_WORD})|after discount)${LABEL_END}`,
+    compose`(?:최종|실결제|실납부|할인가|할인적용가?|할인후)${LABEL_END}`,
+  ),
+  paid: compose`(?:total |총)?(?:amount )?${PAID_WORD}${LABEL_END}`,
+  total: compose`(?:\btotal(?: [a-z]+ ${PRICE_WORD})?|합계|총액|총(?!\d+회)(?:계약|등록)?)${PRICE_WORD}?(?: ${PRICE_WORD})?`,
+  price: compose`${PRICE_WORD}|\bfor $`,
+  subtotal: /sub-? ?total|소계/,
+  installment: compose`(?:deposit|balance|instal+ments?|down payment|payments of|계약금(?!액)|예약금|선금|잔금|잔액|미수금|미납)${LABEL_END}`,
+  unrelated: compose`${UNRELATED_ITEM}(?: (?:is|are|will be))?${LABEL_END}(?: for $)?`,
+};
+const SCORES = {
+  final: 7,
+  paid: 6,
+  total: 5,
+  price: 4,
+  subtotal: 3,
+  paidInPart: 0,
+  unlabelled: 1,
+  installment: 0,
+  unrelated: 0,
+};
+
+/** Text between a label and its amount that is not the label: "Total (incl. VAT)". */
+const LABEL_ASIDE =
+  /\([^)]*\)|\b(?:inc\w*|with) (?:[\d.]+% )?(?:tax|vat|[gh]st)|(?:부가세|vat)포함/;
+const UNRELATED_AFTER = matchAny(
+  compose`^ ?(?:(?:per|an?|/) ?(?:[\w-]+ )?${UNIT}|each\b|monthly|[x×] ?\d|/1?[회월])`,
+  compose`^ (?:off\b|deposit|(?!was|@)${UNRELATED_ITEM}(?![:\s]+\W?\d))`,
+  /^[을를이가은는의]?(?:할인|부과|공제|추가|별도|위약금|수수료|씩)/,
+);
+const UNRELATED_BEFORE = /(?:^|\s)-$|[x×] $|(?<![\d개])월$/;
+const POLICY = /refund|cancel|penalty|환불|취소|해지/;
+
+function getRole({ label, after, sentence }: MoneyMention): keyof typeof SCORES {
+  if (UNRELATED_AFTER.test(after) || UNRELATED_BEFORE.test(label)) return "unrelated";
+  const role = findLastLabel(removeMatches(label, LABEL_ASIDE), LABELS);
+  return role ?? (POLICY.test(sentence) ? "unrelated" : "unlabelled");
+}
+
+/** Finds the price of the whole pass. `preferredCurrency` resolves a shared symbol such as `$`. */
+export function extractPrice(
+  document: ContractDocument,
+  preferredCurrency: string,
+): Finding<Price> | undefined {
+  const amounts = findAmounts(document, preferredCurrency)
+    .map((mention) => ({ ...mention, role: getRole(mention) }))
+    .filter(({ role, hasCurrency }) => hasCurrency || role !== "unlabelled");
+  const isPaidInPart = amounts.some(({ role }) => role === "installment");
+
+  return selectBest(
+    amounts.map(({ price, sourceLine, role, label }) => ({
+      value: price,
+      sourceLine,
+      score:
+        SCORES[role === "paid" && isPaidInPart && !LABELS.total.test(label) ? "paidInPart" : role],
+    })),
+  );
+}
