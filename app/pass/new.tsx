@@ -16,7 +16,8 @@ export default function NewPassRoute(): ReactNode {
       title="New pass"
       defaultValues={getNewPassValues(today, locale)}
       today={today}
-      onSave={createPass}
+      acceptsContract
+onSave={(input, contractDrafts) => createPass(input, { contractDrafts })}
     />
   );
 }

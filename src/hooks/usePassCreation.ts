@@ -1,4 +1,4 @@
-import { useAppStore } from "@/context/AppContext";
+import { useAppStore, useServices } from "@/context/AppContext";
 import type { PassInput } from "@/ledger/passUpdates";
 import { addPass, type AddPassOptions } from "@/store/passActions";
 
@@ -10,12 +10,13 @@ export function usePassCreation(): (
   options?: AddPassOptions,
 ) => Promise<string | undefined> {
   const store = useAppStore();
+  const { fileStore } = useServices();
   const runWrite = useWrite();
 
   return async (input, options) => {
     let passId: string | undefined;
     await runWrite(async () => {
-      passId = await addPass(store, input, options);
+      passId = await addPass(store, fileStore, input, options);
     });
     return passId;
   };

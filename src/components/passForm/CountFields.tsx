@@ -8,6 +8,7 @@ import { useFormatter } from "@/context/AppContext";
 import type { CalendarDate } from "@/types/primitives";
 import { parseCount } from "@/utils/inputSchemas";
 
+import { FillNotes } from "./FillNotes";
 import type { PassFormHandle } from "./passFormSchema";
 
 interface Props {
@@ -35,7 +36,8 @@ export function CountFields({ form, today, isOpeningBalance }: Props): ReactNode
 
   return (
     <>
-      <FieldRow>
+<FillNotes form={form} names={["totalCount"]}>
+<FieldRow>
         <FormTextField
           control={control}
           name="totalCount"
@@ -52,7 +54,8 @@ export function CountFields({ form, today, isOpeningBalance }: Props): ReactNode
           warning={getBalanceWarning(parseCount(balanceText), parseCount(totalText), formatter)}
           onChanged={updateConfirmedOn}
         />
-      </FieldRow>
+</FieldRow>
+</FillNotes>
       {(balanceText.trim() !== "" || hasDetailError) && (
         <FieldRow>
           <FormPickerField

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 
 import { Disclosure } from "@/components/ui/Disclosure";
@@ -7,6 +7,7 @@ import { FormOptions, FormPickerField, FormTextField } from "@/components/ui/For
 import { toOptions } from "@/components/ui/OptionGroup";
 import { detectCurrency } from "@/utils/currency";
 
+import { FillNotes, FillsContext } from "./FillNotes";
 import type { PassFormHandle } from "./passFormSchema";
 import type { PassFormValues } from "./passFormValues";
 
@@ -33,13 +34,17 @@ export function OptionalFields({ form }: Props): ReactNode {
   const { control, getValues, setValue } = form;
   const ruleType = useWatch({ control, name: "ruleType" });
   const { errors } = useFormState({ control });
+  const fills = use(FillsContext);
+  const hasFilledField = Boolean(fills?.price?.sourceLine ?? fills?.cancelRule?.sourceLine);
 
   return (
     <Disclosure
       title="Price, cancellation rule, notes"
       mustExpand={FIELD_NAMES.some((name) => errors[name])}
+expandKey={hasFilledField ? fills : undefined}
     >
-      <FieldRow>
+<FillNotes form={form} names={["price"]}>
+<FieldRow>
         <FormTextField
           control={control}
           name="amount"
@@ -55,14 +60,17 @@ export function OptionalFields({ form }: Props): ReactNode {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </FieldRow>
-      <FormOptions
+</FieldRow>
+</FillNotes>
+<FillNotes form={form} names={["cancelRule"]}>
+<FormOptions
         control={control}
         name="ruleType"
         label="Free cancellation"
         options={RULE_OPTIONS}
         hint="Fills in each session's deadline."
       />
+</FillNotes>
       {ruleType === "hoursBefore" && (
         <FormTextField
           control={control}

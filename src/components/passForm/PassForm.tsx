@@ -15,14 +15,19 @@ import { useSubmit } from "@/hooks/useSubmit";
 import { getEffectiveExpiry } from "@/ledger/holds";
 import { canCorrectOpeningBalance, type PassInput } from "@/ledger/passUpdates";
 import type { PassLedger } from "@/types/appData";
+import type { ContractDraft } from "@/types/contractFile";
 import type { PassKind } from "@/types/pass";
 import type { CalendarDate } from "@/types/primitives";
 
+import { ContractSection } from "./ContractSection";
 import { CountFields } from "./CountFields";
+import { FillNotes, FillsContext } from "./FillNotes";
 import { OptionalFields } from "./OptionalFields";
 import { createPassFormSchema } from "./passFormSchema";
 import type { PassFormValues } from "./passFormValues";
 import { TermFields } from "./TermFields";
+import { useAttachment } from "./useAttachment";
+import { useContractFills } from "./useContractFills";
 
 const CATEGORY_OPTIONS = toOptions(CATEGORY_LABELS);
 const KIND_OPTIONS = toOptions<PassKind>({ count: "Count", period: "Period" });
@@ -33,8 +38,10 @@ interface Props {
   ledger?: PassLedger;
   defaultValues: PassFormValues;
   today: CalendarDate;
+  /** Shows "Fill in from a contract". */
+  acceptsContract?: boolean;
   /** Resolves to the id of the saved pass, or `undefined` if nothing was saved. */
-  onSave: (input: PassInput) => Promise<string | undefined>;
+  onSave: (input: PassInput, contractDrafts: readonly ContractDraft[]) => Promise<string | undefined>;
   /** Shown above the fields. */
   children?: ReactNode;
 }
@@ -44,6 +51,7 @@ export function PassForm({
   ledger,
   defaultValues,
   today,
+  acceptsContract,
   onSave,
   children,
 }: Props): ReactNode {
@@ -51,11 +59,13 @@ export function PassForm({
   const form = useSchemaForm(createPassFormSchema(today, locale.decimalSeparator), defaultValues);
   const { control, formState } = form;
   const kind = useWatch({ control, name: "kind" });
-  const allowLeave = useLeaveGuard(formState.isDirty);
+  const { fills, applyFindings, clearFills } = useContractFills(form, defaultValues);
+  const contract = useAttachment({ onFindings: applyFindings, onRemoved: clearFills });
+  const allowLeave = useLeaveGuard(formState.isDirty || contract.attachment !== undefined);
   const confirmDeletion = usePassDeletion();
 
   const submitForm = useSubmit(form, async (input) => {
-    const passId = await onSave(input);
+    const passId = await onSave(input, contract.attachment?.drafts ?? []);
     if (passId === undefined) return false;
     allowLeave();
     if (ledger) router.dismissTo(`/pass/${passId}`);
@@ -69,9 +79,16 @@ export function PassForm({
   return (
     <FormScreen title={title} onSave={submitForm} submitCount={formState.submitCount}>
       {children}
+{acceptsContract && <ContractSection controls={contract} />}
       <FormTextField control={control} name="name" label="Name" placeholder="Such as Reformer 20" />
-      <FormOptions control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+<FillsContext value={fills}>
+<FillNotes form={form} names={["category"]}>
+<FormOptions control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+</FillNotes>
+<FillNotes form={form} names={["centerLabel"]}>
       <FormTextField control={control} name="centerLabel" label="Center" autoCapitalize="words" />
+</FillNotes>
+<FillNotes form={form} names={["kind"]}>
       <FormOptions
         control={control}
         name="kind"
@@ -82,6 +99,7 @@ export function PassForm({
           kind === "period" ? "Unlimited visits between two dates. Nothing is counted." : undefined
         }
       />
+</FillNotes>
       {kind === "count" && (
         <CountFields
           form={form}
@@ -94,6 +112,7 @@ export function PassForm({
         expiryHint={isExtended ? `${formatDate(effectiveExpiry, today)} with holds` : undefined}
       />
       <OptionalFields form={form} />
+</FillsContext>
       {ledger && (
         <Button
           variant="plainDanger"

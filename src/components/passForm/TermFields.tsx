@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { type ReactNode, use } from "react";
+import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { FieldRow } from "@/components/ui/Field";
@@ -8,6 +8,8 @@ import { OptionGroup } from "@/components/ui/OptionGroup";
 import { getTermEnd } from "@/ledger/validity";
 import { isInputDate } from "@/utils/inputSchemas";
 
+import { DateOrderChoice } from "./DateOrderChoice";
+import { FillNotes, FillsContext } from "./FillNotes";
 import type { PassFormHandle } from "./passFormSchema";
 import { findTermMonths, TERM_OPTIONS } from "./passFormValues";
 
@@ -19,9 +21,10 @@ interface Props {
 export function TermFields({ form, expiryHint }: Props): ReactNode {
   const { control, getValues, setValue } = form;
   const [startDate, expiryDate] = useWatch({ control, name: ["startDate", "expiryDate"] });
+  const { field: termField } = useController({ control, name: "termMonths" });
+  const fills = use(FillsContext);
 
   function applyTerm(termMonths: number | null): void {
-    setValue("termMonths", termMonths);
     const start = getValues("startDate");
     if (termMonths !== null && isInputDate(start))
       setValue("expiryDate", getTermEnd(start, termMonths), { shouldDirty: true });
@@ -30,7 +33,8 @@ export function TermFields({ form, expiryHint }: Props): ReactNode {
 
   return (
     <View className="gap-1">
-      <FieldRow>
+<FillNotes form={form} names={["startDate", "expiryDate"]}>
+<FieldRow>
         <FormPickerField
           control={control}
           name="startDate"
@@ -46,12 +50,17 @@ export function TermFields({ form, expiryHint }: Props): ReactNode {
           hint={expiryHint}
           onChanged={() => setValue("termMonths", null)}
         />
-      </FieldRow>
+</FieldRow>
+</FillNotes>
+{fills && <DateOrderChoice form={form} fills={fills} />}
       <OptionGroup
         label="Term"
         options={TERM_OPTIONS}
-        value={isInputDate(startDate) ? findTermMonths(startDate, expiryDate) : undefined}
-        onChange={applyTerm}
+        value={isInputDate(startDate) ? findTermMonths(startDate, expiryDate) : termField.value}
+        onChange={(termMonths) => {
+termField.onChange(termMonths);
+applyTerm(termMonths);
+}}
       />
     </View>
   );
