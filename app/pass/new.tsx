@@ -17,7 +17,7 @@ export default function NewPassRoute(): ReactNode {
       defaultValues={getNewPassValues(today, locale)}
       today={today}
       acceptsContract
-onSave={(input, contractDrafts) => createPass(input, { contractDrafts })}
+      onSave={(input, contractDrafts) => createPass(input, { contractDrafts })}
     />
   );
 }

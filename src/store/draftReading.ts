@@ -45,5 +45,9 @@ export async function readDrafts(
   if (!extraction) return { drafts, failure: "missingRecognizer" };
   const text = drafts.map((draft) => draft.ocrText ?? "").join("\n\n");
   const findings = extraction.extractFields(text, preferredCurrency);
-  return { drafts, failure, findings: Object.values(findings).some(Boolean) ? findings : undefined };
+  return {
+    drafts,
+    failure,
+    findings: Object.values(findings).some(Boolean) ? findings : undefined,
+  };
 }

@@ -72,7 +72,9 @@ export function AttachmentCard({ attachment, onRetry, onRemove }: Props): ReactN
       </View>
       <View role="status">
         <Notice {...status}>
-          {progress !== undefined && <ProgressBar label="Reading the contract" progress={progress} />}
+          {progress !== undefined && (
+            <ProgressBar label="Reading the contract" progress={progress} />
+          )}
           {failure && <Button isCompact label="Retry" onPress={onRetry} />}
         </Notice>
       </View>

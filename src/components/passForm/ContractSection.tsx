@@ -20,7 +20,11 @@ export function ContractSection({ controls }: Props): ReactNode {
   return (
     <>
       {attachment ? (
-        <AttachmentCard attachment={attachment} onRetry={retryReading} onRemove={removeAttachment} />
+        <AttachmentCard
+          attachment={attachment}
+          onRetry={retryReading}
+          onRemove={removeAttachment}
+        />
       ) : (
         <Button
           variant="dashed"

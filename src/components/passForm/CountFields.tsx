@@ -36,26 +36,26 @@ export function CountFields({ form, today, isOpeningBalance }: Props): ReactNode
 
   return (
     <>
-<FillNotes form={form} names={["totalCount"]}>
-<FieldRow>
-        <FormTextField
-          control={control}
-          name="totalCount"
-          label="Total count"
-          inputMode="decimal"
-        />
-        <FormTextField
-          control={control}
-          name="quotedBalance"
-          label="Confirmed balance"
-          inputMode="decimal"
-          placeholder={totalText}
-          hint="What the center says is left"
-          warning={getBalanceWarning(parseCount(balanceText), parseCount(totalText), formatter)}
-          onChanged={updateConfirmedOn}
-        />
-</FieldRow>
-</FillNotes>
+      <FillNotes form={form} names={["totalCount"]}>
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="totalCount"
+            label="Total count"
+            inputMode="decimal"
+          />
+          <FormTextField
+            control={control}
+            name="quotedBalance"
+            label="Confirmed balance"
+            inputMode="decimal"
+            placeholder={totalText}
+            hint="What the center says is left"
+            warning={getBalanceWarning(parseCount(balanceText), parseCount(totalText), formatter)}
+            onChanged={updateConfirmedOn}
+          />
+        </FieldRow>
+      </FillNotes>
       {(balanceText.trim() !== "" || hasDetailError) && (
         <FieldRow>
           <FormPickerField

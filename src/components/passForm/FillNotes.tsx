@@ -28,7 +28,9 @@ function NoteList({ form, names, fills }: Omit<Props, "children"> & { fills: Fil
   const values = useFormValues(form.control);
 
   function isUnchanged(fill: Fill): boolean {
-    return Object.entries(fill.values).every(([name, value]) => values[name as FieldName] === value);
+    return Object.entries(fill.values).every(
+      ([name, value]) => values[name as FieldName] === value,
+    );
   }
 
   const sourceLines = new Set<string>();

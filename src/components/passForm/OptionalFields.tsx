@@ -41,36 +41,36 @@ export function OptionalFields({ form }: Props): ReactNode {
     <Disclosure
       title="Price, cancellation rule, notes"
       mustExpand={FIELD_NAMES.some((name) => errors[name])}
-expandKey={hasFilledField ? fills : undefined}
+      expandKey={hasFilledField ? fills : undefined}
     >
-<FillNotes form={form} names={["price"]}>
-<FieldRow>
-        <FormTextField
+      <FillNotes form={form} names={["price"]}>
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="amount"
+            label="Price"
+            inputMode="decimal"
+            hint="For the whole pass"
+            onChanged={(text) => setValue("currency", detectCurrency(text, getValues("currency")))}
+          />
+          <FormTextField
+            control={control}
+            name="currency"
+            label="Currency"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </FieldRow>
+      </FillNotes>
+      <FillNotes form={form} names={["cancelRule"]}>
+        <FormOptions
           control={control}
-          name="amount"
-          label="Price"
-          inputMode="decimal"
-          hint="For the whole pass"
-          onChanged={(text) => setValue("currency", detectCurrency(text, getValues("currency")))}
+          name="ruleType"
+          label="Free cancellation"
+          options={RULE_OPTIONS}
+          hint="Fills in each session's deadline."
         />
-        <FormTextField
-          control={control}
-          name="currency"
-          label="Currency"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-</FieldRow>
-</FillNotes>
-<FillNotes form={form} names={["cancelRule"]}>
-<FormOptions
-        control={control}
-        name="ruleType"
-        label="Free cancellation"
-        options={RULE_OPTIONS}
-        hint="Fills in each session's deadline."
-      />
-</FillNotes>
+      </FillNotes>
       {ruleType === "hoursBefore" && (
         <FormTextField
           control={control}

@@ -41,7 +41,10 @@ interface Props {
   /** Shows "Fill in from a contract". */
   acceptsContract?: boolean;
   /** Resolves to the id of the saved pass, or `undefined` if nothing was saved. */
-  onSave: (input: PassInput, contractDrafts: readonly ContractDraft[]) => Promise<string | undefined>;
+  onSave: (
+    input: PassInput,
+    contractDrafts: readonly ContractDraft[],
+  ) => Promise<string | undefined>;
   /** Shown above the fields. */
   children?: ReactNode;
 }
@@ -79,40 +82,52 @@ export function PassForm({
   return (
     <FormScreen title={title} onSave={submitForm} submitCount={formState.submitCount}>
       {children}
-{acceptsContract && <ContractSection controls={contract} />}
+      {acceptsContract && <ContractSection controls={contract} />}
       <FormTextField control={control} name="name" label="Name" placeholder="Such as Reformer 20" />
-<FillsContext value={fills}>
-<FillNotes form={form} names={["category"]}>
-<FormOptions control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
-</FillNotes>
-<FillNotes form={form} names={["centerLabel"]}>
-      <FormTextField control={control} name="centerLabel" label="Center" autoCapitalize="words" />
-</FillNotes>
-<FillNotes form={form} names={["kind"]}>
-      <FormOptions
-        control={control}
-        name="kind"
-        label="Kind"
-        appearance="segments"
-        options={KIND_OPTIONS}
-        hint={
-          kind === "period" ? "Unlimited visits between two dates. Nothing is counted." : undefined
-        }
-      />
-</FillNotes>
-      {kind === "count" && (
-        <CountFields
+      <FillsContext value={fills}>
+        <FillNotes form={form} names={["category"]}>
+          <FormOptions
+            control={control}
+            name="category"
+            label="Category"
+            options={CATEGORY_OPTIONS}
+          />
+        </FillNotes>
+        <FillNotes form={form} names={["centerLabel"]}>
+          <FormTextField
+            control={control}
+            name="centerLabel"
+            label="Center"
+            autoCapitalize="words"
+          />
+        </FillNotes>
+        <FillNotes form={form} names={["kind"]}>
+          <FormOptions
+            control={control}
+            name="kind"
+            label="Kind"
+            appearance="segments"
+            options={KIND_OPTIONS}
+            hint={
+              kind === "period"
+                ? "Unlimited visits between two dates. Nothing is counted."
+                : undefined
+            }
+          />
+        </FillNotes>
+        {kind === "count" && (
+          <CountFields
+            form={form}
+            today={today}
+            isOpeningBalance={!ledger || canCorrectOpeningBalance(ledger)}
+          />
+        )}
+        <TermFields
           form={form}
-          today={today}
-          isOpeningBalance={!ledger || canCorrectOpeningBalance(ledger)}
+          expiryHint={isExtended ? `${formatDate(effectiveExpiry, today)} with holds` : undefined}
         />
-      )}
-      <TermFields
-        form={form}
-        expiryHint={isExtended ? `${formatDate(effectiveExpiry, today)} with holds` : undefined}
-      />
-      <OptionalFields form={form} />
-</FillsContext>
+        <OptionalFields form={form} />
+      </FillsContext>
       {ledger && (
         <Button
           variant="plainDanger"

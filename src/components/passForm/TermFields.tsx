@@ -33,34 +33,34 @@ export function TermFields({ form, expiryHint }: Props): ReactNode {
 
   return (
     <View className="gap-1">
-<FillNotes form={form} names={["startDate", "expiryDate"]}>
-<FieldRow>
-        <FormPickerField
-          control={control}
-          name="startDate"
-          mode="date"
-          label="Start date"
-          onChanged={() => applyTerm(getValues("termMonths"))}
-        />
-        <FormPickerField
-          control={control}
-          name="expiryDate"
-          mode="date"
-          label="Expiry date"
-          hint={expiryHint}
-          onChanged={() => setValue("termMonths", null)}
-        />
-</FieldRow>
-</FillNotes>
-{fills && <DateOrderChoice form={form} fills={fills} />}
+      <FillNotes form={form} names={["startDate", "expiryDate"]}>
+        <FieldRow>
+          <FormPickerField
+            control={control}
+            name="startDate"
+            mode="date"
+            label="Start date"
+            onChanged={() => applyTerm(getValues("termMonths"))}
+          />
+          <FormPickerField
+            control={control}
+            name="expiryDate"
+            mode="date"
+            label="Expiry date"
+            hint={expiryHint}
+            onChanged={() => setValue("termMonths", null)}
+          />
+        </FieldRow>
+      </FillNotes>
+      {fills && <DateOrderChoice form={form} fills={fills} />}
       <OptionGroup
         label="Term"
         options={TERM_OPTIONS}
         value={isInputDate(startDate) ? findTermMonths(startDate, expiryDate) : termField.value}
         onChange={(termMonths) => {
-termField.onChange(termMonths);
-applyTerm(termMonths);
-}}
+          termField.onChange(termMonths);
+          applyTerm(termMonths);
+        }}
       />
     </View>
   );

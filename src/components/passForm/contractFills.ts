@@ -87,7 +87,9 @@ export function createFills(
   const fills: Fills = pickBy(
     {
       category: toFill(findings.category, ["category"], (category) => ({ category })),
-      centerLabel: toFill(findings.centerLabel, ["centerLabel"], (centerLabel) => ({ centerLabel })),
+      centerLabel: toFill(findings.centerLabel, ["centerLabel"], (centerLabel) => ({
+        centerLabel,
+      })),
       kind: toFill(findings.kind, ["kind"], (kind) => ({ kind })),
       totalCount: toFill(findings.totalCount, ["totalCount"], (count) => ({
         totalCount: toInputText(count, decimalSeparator),

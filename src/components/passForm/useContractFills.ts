@@ -15,7 +15,10 @@ interface ContractFills {
   clearFills(): void;
 }
 
-export function useContractFills(form: PassFormHandle, defaultValues: PassFormValues): ContractFills {
+export function useContractFills(
+  form: PassFormHandle,
+  defaultValues: PassFormValues,
+): ContractFills {
   const { locale } = useFormatter();
   const [fills, setFills] = useState<Fills>();
   // `dirtyFields` would miss a choice that equals the default, such as pressing "PT".

@@ -10,7 +10,9 @@ const HOURS_PER_DAY = 24;
 const END_OF_DAY = "23:59";
 const KOREAN_DAY_COUNTS: Partial<Record<string, number>> = { 하루: 1, 이틀: 2, 사흘: 3 };
 
-const HOURS = compose`(?<![\d.:])(?<hours>\d{1,3})(?:[- ]?(?:hours?|hrs?|h)\b|시간)`;
+const LESSON_LENGTH =
+  / (?:each|long|per|a week|(?:private )?(?:session|lesson|class))|씩|수업|동안/;
+const HOURS = compose`(?<![\d.:])(?<hours>\d{1,3})(?:[- ]?(?:hours?|hrs?|h)\b|시간)(?!${LESSON_LENGTH})`;
 /** More than a week is the notice for ending the contract, not for one class. */
 const DAYS = compose`(?<![\d월])(?<days>[1-7]|하루|이틀|사흘|\ba)(?:일?전|(?: full| clear| calendar)?[- ]day'?s?'? (?:before|prior|ahead|in advance|(?:advance )?notice))`;
 const PREVIOUS_DAY = matchAny(
@@ -43,8 +45,6 @@ const OTHER_POLICY = matchAny(
   /대기|해지|휴회|정지|홀딩|폐강/,
 );
 const FREE_OF_CHARGE = /\bfree\b|without|no (?:charge|penalty|fee|cost)|무료|차감없|차감되지/;
-const LESSON_LENGTH =
-  /^ ?(?:each|long|per|(?:[a-z]+ )?(?:session|lesson|class)(?<!(?:before|of) \w+))|^(?:씩|수업|동안|\))/;
 const CLAUSE_BREAK = /[,;\t]| and | but |하며|이며|하고|되며|\//;
 
 function parseTime(text: string): ClockTime {
@@ -76,7 +76,7 @@ function toHoursRule(groups: Mention["groups"]): CancelRule | undefined {
 /** Scores a deadline by how close to it the contract speaks of cancelling. */
 function scoreMention({ before, after, sentence, previousSentence }: Mention): number {
   const clause = `${before.split(CLAUSE_BREAK).at(-1)} ${after.split(CLAUSE_BREAK)[0]}`;
-  if (OTHER_POLICY.test(clause) || LESSON_LENGTH.test(after)) return 0;
+  if (OTHER_POLICY.test(clause)) return 0;
   if (CANCELLATION.test(clause)) return FREE_OF_CHARGE.test(clause) ? 4 : 3;
   if (OTHER_POLICY.test(sentence) || (OTHER_DEADLINE.test(clause) && !NOTICE.test(clause)))
     return 0;

@@ -37,7 +37,7 @@ const PARTY_FORMATS = [
   compose`(?<name>${CAPITALIZED_WORDS}) \((?:the )?"?(?:the )?(?:Studio|Cent|Gym|Club|School|Company|Provider|we)`,
   compose`(?<name>[가-힣A-Z]+(?<![은는와과])(?: [가-힣A-Z]+){0,2}?) ?(?:\( ?이하|입니다|[을를] 이용해|귀하|귀중)`,
 ];
-const SEGMENT_BREAK = / [-/] |[·•,:[\]<>()"]|\. /;
+const SEGMENT_BREAK = / [-/] |[·•,:[\]<>()"]|\. | (?=대표|원장|관장)/;
 const NAME_SHAPE = /^[A-Z가-힣\d][A-Za-zÀ-ÿ가-힣\d&+'. -]+$/;
 const NOT_A_NAME =
   /\d{3}|\d ?(?:회|개월)|^\d+[. -]|^(?:Dear|Hi|Hello|Thanks?|Welcome)\b| (?!and|the|for)[a-z]{3}|[다요]\.?$|^제 ?\d/;

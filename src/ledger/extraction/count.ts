@@ -46,7 +46,7 @@ const PURCHASE = compose`${BUNDLE}|${COUNT_LABEL}|purchas|buy|bought|program|등
 
 const BONUS_WORD = /bonus|free|complimentary|extra|gift|서비스|보너스|무료|증정|추가/;
 const BONUS_FORMATS = [
-  compose`${COUNT} ${BONUS_WORD}(?: (?:${MODIFIER} )?${UNIT}|(?! [a-z]))`,
+  compose`${COUNT} ${BONUS_WORD}(?: (?:${MODIFIER} ){0,3}${UNIT}|(?! [a-z]))`,
   compose`(?<=${BONUS_WORD}(?: ${UNIT}|횟수|수업|세션|pt)?[:\s]{0,3})${COUNT}(?=회|[\t\n]| ${UNIT})`,
   compose`${COUNT}(?:회| ${UNIT} )${BONUS_WORD}`,
   compose`(?<=(?:\d|회|${UNIT}) ?\(?\+ ?)${COUNT}(?=회| ${UNIT})`,

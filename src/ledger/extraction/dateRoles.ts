@@ -40,7 +40,7 @@ const KOREAN_SUFFIX = compose`^\.?${WEEKDAY}?(?:(?<start>부터|에?시작|에?�
 const PAYMENT_DEADLINE = /^[^\t\d]{0,12}(?:납부|입금|결제)(?:해|하|바)/;
 const DOCUMENT_YEAR = /(?<![\d,$€£#-])20[2-9]\d(?![\d,]\d)/;
 
-const SCORES = { labelledRange: 3, labelled: 2, range: 2, implied: 1 };
+const SCORES = { termRange: 4, labelled: 3, range: 2, implied: 1 };
 
 export interface DateCandidate extends Candidate<CalendarDate> {
   role: DateRole;
@@ -104,7 +104,7 @@ export function listDateCandidates(document: ContractDocument, order: DateOrder)
 
     const label = findLabel(mention);
     if (label === "unrelated") return [];
-    const score = label === "term" ? SCORES.labelledRange : SCORES.range;
+    const score = LABELS.term.test(mention.label) ? SCORES.termRange : SCORES.range;
     return completeRange(mention, next, documentYear).flatMap((end, endIndex) =>
       toCandidates(end, endIndex === 0 ? "start" : "expiry", score),
     );

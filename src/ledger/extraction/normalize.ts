@@ -27,10 +27,15 @@ const LAYOUT_REPLACEMENTS: Replacement[] = [
   [/(?<=(?:^|\s)[가-힣])\t(?=[가-힣](?:[\s:]|$))/g, " "],
 ];
 
+/** A cell without this is a speck, or the edge of the page. */
+const CELL_CONTENT = /[\d가-힣~$€£₩]|[a-z].*[a-z]/i;
+
 const SPELLING_REPLACEMENTS: Replacement[] = [
   // Letters that were recognized in place of digits.
   [/(?<=\d[,./-]?[Oo]*)[Oo](?![A-NP-Za-np-z])|\bO(?=\d)/g, "0"],
   [/\b[lI](?=\d|,\d{3})|(?<=\d)[lI]\b/g, "1"],
+  // "10회" in a serif font is recognized as "108]".
+  [/(?<=(?:^|[\s가-힣])\d{1,2})[238]\]/g, "회"],
   // Stray spaces around a thousands separator.
   [/(?<=\d) ?, ?(?=\d{3}(?!\d))/g, ","],
   // Periods that do not end a sentence.
@@ -57,7 +62,7 @@ export function splitCells(line: string): string[] {
   return applyReplacements(line.normalize("NFKC"), LAYOUT_REPLACEMENTS)
     .trim()
     .split("\t")
-    .filter((cell) => /[\w가-힣~$€£₩-]/.test(cell));
+    .filter((cell) => CELL_CONTENT.test(cell));
 }
 
 /** Returns `text` in lowercase, with digits for number words and no spaces around Korean words. */

@@ -55,10 +55,12 @@ const UNRELATED_AFTER = matchAny(
   /^[을를이가은는의]?(?:할인|부과|공제|추가|별도|위약금|수수료|씩)/,
 );
 const UNRELATED_BEFORE = /(?:^|\s)-$|[x×] $|(?<![\d개])월$/;
+const TOTAL_AFTER = /^ (?:in (?:total|all)|altogether|total\b(?![:\s]+\W?\d))/;
 const POLICY = /refund|cancel|penalty|환불|취소|해지/;
 
 function getRole({ label, after, sentence }: MoneyMention): keyof typeof SCORES {
   if (UNRELATED_AFTER.test(after) || UNRELATED_BEFORE.test(label)) return "unrelated";
+  if (TOTAL_AFTER.test(after)) return "total";
   const role = findLastLabel(removeMatches(label, LABEL_ASIDE), LABELS);
   return role ?? (POLICY.test(sentence) ? "unrelated" : "unlabelled");
 }
