@@ -31,17 +31,18 @@ const CLOCK_FORMATS = [
 ];
 const UNTIL_PREVIOUS_DAY = compose`(?:by|until|than) the ${PREVIOUS_DAY}|${PREVIOUS_DAY}까지`;
 
-const CANCELLATION = /cancel|resched|취소|캔슬|변경/;
+const CANCELLATION = /cancel|resched|rearrang|postpon|취소|캔슬|변경/;
 const NOTICE = matchAny(
-  /notice|notif|(?:tell|call|text|inform) (?:us|me)|let (?:us|me) know|\b(?:move|change)/,
+  /notice|notif|absen|(?:tell|call|text|inform) (?:us|me)|let (?:us|me) know|\b(?:move|change)/,
   /can(?:no|')t (?:attend|make|come)|연기|연락|통보|알려|불참|결석|차감/,
 );
+const CONSEQUENCE = /credit|forfeit|deduct|charged|\blos[et]\b|make-?up|보강|소진|소멸/;
 const OTHER_DEADLINE =
   /\bbook|reserv|arriv|\bopen|remind|\beat|\bpay\b|예약|입장|도착|운영|식사|납부/;
 const OTHER_POLICY = matchAny(
   /wait(?:ing)?[- ]?list|freez|terminat|renew|cooling| of (?:signing|purchase)/,
   /cancel\w* (?:of )?(?:this|the|your) (?:agreement|contract|membership)/,
-  /\b(?:we|studio|trainer|tutor|teacher|coach|instructor) (?:(?:may|must|(?:ha|need)\w+ to) )?cancel/,
+  /\b(?:i|we|studio|trainer|tutor|teacher|coach|instructor) (?:(?:may|must|(?:ha|need)\w+ to) )?cancel/,
   /대기|해지|휴회|정지|홀딩|폐강/,
 );
 const FREE_OF_CHARGE = /\bfree\b|without|no (?:charge|penalty|fee|cost)|무료|차감없|차감되지/;
@@ -82,7 +83,7 @@ function scoreMention({ before, after, sentence, previousSentence }: Mention): n
     return 0;
   if (CANCELLATION.test(sentence) || NOTICE.test(sentence))
     return FREE_OF_CHARGE.test(clause) ? 4 : 2;
-  return CANCELLATION.test(previousSentence) ? 1 : 0;
+  return CANCELLATION.test(previousSentence) || CONSEQUENCE.test(sentence) ? 1 : 0;
 }
 
 export function extractCancelRule(document: ContractDocument): Finding<CancelRule> | undefined {

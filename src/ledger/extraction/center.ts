@@ -21,7 +21,7 @@ const GENERIC_WORD = matchAny(
   DOCUMENT_WORD,
   /\b(?:the|this|our|your|a|and|of|for|new|personal|private|group|training|pt|reformer|mat|hot|swim(?:ming)?)\b/,
   /\b(?:class(?:es)?|lessons?|sessions?|client|member|student|tax|sales|payment|unlimited|annual|monthly)\b/,
-  /\b(?:name|manager|director|owner|signature|rules|access|use|only|full|open|services?|program(?:me)?)\b/,
+  /\b(?:name|manager|director|owner|trainer|tutor|coach|rules|access|use|only|full|open|services?|program(?:me)?)\b/,
   /개인|그룹|기구|회원|가입|등록|이용|수강|수업|레슨|강습|트레이닝|퍼스널|과외|수영|자유|고객용?|보관용|대표|종목/,
 );
 
@@ -33,10 +33,11 @@ const LABEL_CELL = compose`^${NAME_LABEL}$`;
 const CAPITALIZED_WORDS = /[A-Z][A-Za-zÀ-ÿ'-]*(?: (?:(?:&|\+|of) )?[A-Z][A-Za-zÀ-ÿ'-]*)*/;
 /** Wording that introduces the center as a party, as printed. */
 const PARTY_FORMATS = [
-  compose`(?:[Ww]elcome to|choosing|joining) (?<name>${CAPITALIZED_WORDS})`,
+  compose`(?:[Ww]elcome to|choosing|joining|between) (?<name>${CAPITALIZED_WORDS})`,
   compose`(?<name>${CAPITALIZED_WORDS}) \((?:the )?"?(?:the )?(?:Studio|Cent|Gym|Club|School|Company|Provider|we)`,
   compose`(?<name>[가-힣A-Z]+(?<![은는와과])(?: [가-힣A-Z]+){0,2}?) ?(?:\( ?이하|입니다|[을를] 이용해|귀하|귀중)`,
 ];
+const BODY_TEXT = /^[^-·|]*:|(?: [a-z]+){3}|^(?:Dear|Hi|Hello)\b|님/;
 const SEGMENT_BREAK = / [-/] |[·•,:[\]<>()"]|\. | (?=대표|원장|관장)/;
 const NAME_SHAPE = /^[A-Z가-힣\d][A-Za-zÀ-ÿ가-힣\d&+'. -]+$/;
 const NOT_A_NAME =
@@ -79,7 +80,7 @@ function listPhrases({ cells, sourceLine }: Line, lineIndex: number): [string, n
   const parties = PARTY_FORMATS.map((format) => format.exec(sourceLine)?.groups?.name ?? "");
   const segments = cells.flatMap((cell) => cell.split(SEGMENT_BREAK));
   const properNouns = listMatches(cells.join("\t"), CAPITALIZED_WORDS).map(([words]) => words);
-  const isLetterhead = lineIndex < LETTERHEAD_LINE_COUNT && !cells[0]?.includes(":");
+  const isLetterhead = lineIndex < LETTERHEAD_LINE_COUNT && !BODY_TEXT.test(cells[0] ?? "");
   const segmentScore = isLetterhead ? SCORES.letterhead - lineIndex / 10 : 0;
 
   return [

@@ -10,7 +10,7 @@ const UNIT = matchAny(
 );
 const BUNDLE = /(?:pack(?:age)?|pass|card|block|bundle|series|course|book)\b/;
 const MEASURE = /(?:min(?:ute)?|h(?:ou)?r|day|week|month|year)s?\b|[ap]m\b/;
-const FUNCTION_WORD = /(?:a|an|the|of|for|per|to|in|on|at|and|or|is|are|each|before|your|any)\b/;
+const FUNCTION_WORD = /(?:a|an|the|of|for|per|to|in|on|at|is|are|each|before|your|any)\b/;
 /** A word between a count and its unit: "private", "45-minute". */
 const MODIFIER = compose`\d+[- ]?${MEASURE}|(?!${FUNCTION_WORD}|${MEASURE})[a-z][a-z&/-]*,?`;
 const COUNT = compose`(?<![\d$€£₩#/]|\d[.,:-]|[a-z]-)(?<count>\d{1,3})(?![\d%]|[.,:/]\d)`;
@@ -18,7 +18,7 @@ const KOREAN_UNIT = /회(?!원(?!권)|당|비|사)|세션|타임|차시|번(?!�
 const COUNT_LABEL = matchAny(
   compose`(?:number|no|#) of (?:[a-z]+ ){0,2}${UNIT}(?: [a-z]+){0,3}`,
   compose`(?:^|[\n\t])(?:[a-z]+ ){0,2}${UNIT}(?<=s)(?: [a-z]+){0,3}`,
-  /\bqty|quantity|횟수|회차|수량|세션수|수업수/,
+  /\bqty|quantity|\bcount|pack(?:age)? size|횟수|회차|수량|세션수|수업수/,
 );
 
 const COUNT_FORMATS = [
@@ -39,7 +39,8 @@ const PARTIAL_BEFORE = matchAny(
   /(?:최대|잔여|남은|사용한?|진행한)(?:횟수)?[:\s]*$/,
 );
 const PARTIAL_AFTER = /^ (?:used|remaining|left|taken)|^(?:에한|까지|이상|이내|이하|초과|차감|씩)/;
-const POLICY = /cancel|refund|freez|transfer|no-show|guest|취소|환불|양도|연기|정지|홀딩|결석|보강/;
+const POLICY =
+  /cancel|refund|freez|transfer|no-show|guest|취소|환불|양도|연기|연장|정지|홀딩|결석|보강/;
 const TOTAL_BEFORE = /(?:total(?: [a-z]+){0,3}|총[가-힣]{0,4}|합계)[:\s]*$|= ?$/;
 const TOTAL_AFTER = /^ (?:in (?:total|all)|total\b(?![:\s]+\W?\d)|altogether)/;
 const PURCHASE = compose`${BUNDLE}|${COUNT_LABEL}|purchas|buy|bought|program|등록|상품|구매|권`;

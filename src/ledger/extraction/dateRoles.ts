@@ -12,19 +12,20 @@ const RANGE_CONNECTOR =
 
 const LABELS = {
   start: matchAny(
-    /\b(?:start|begin|commenc|effective|activat|from\b|first (?:day|class|lesson|session))/,
+    /\b(?:start|begin|commenc|effect|activ(?:e|at)|from\b|first (?:day|class|lesson|session))/,
     /시작|개시|개강|첫수업/,
   ),
   expiry: matchAny(
-    /\b(?:expir|exp\b|end(?:s|ing)?\b|until|till\b|thr(?:ough|u)\b|finish|laps|conclud|runs? out)/,
+    /\b(?:expir|exp\b|end(?:s|ing)?\b|until|till\b|thr(?:ough|u)\b|finish|runs? out)/,
+    /\b(?:laps|conclud|terminat|ceas|completion|(?:void|valid|forfeited) after)/,
     /(?:valid|good) (?:up )?to\b|(?:^|\t)to\b|(?:last|final) (?:valid )?(?:day|date|class|lesson|session)/,
     /\b(?:used?|completed?|taken?|redeem(?:ed)?)\b(?: [a-z]+){0,4}[ -](?:by|before|than)\b/,
     /만료|종료|만기|종강|마감|(?:유효|사용|이용|소진)기한|마지막수업/,
   ),
   term: /\bvalid(?:ity)?\b|\bterm\b|period|duration|기간/,
-  purchase: /purchase|bought|\bsold|구[매입]일|등록일|발급일|가입일/,
+  purchase: /purchase|bought|\bsold|issue|joined|join(?:ing)? date|구[매입]일|등록일|발급일|가입일/,
   signing: matchAny(
-    /\b(?:signed|signature|dated|made on|entered|paid|issued?|(?:order|invoice|payment) date)\b/,
+    /\b(?:signed|signature|dated|made on|entered|paid|(?:order|invoice|payment) date)\b/,
     /(?:^|\t)date\b(?! of)|계약일|작성일|신청일|결제일|거래일|승인일|발행일|일시/,
   ),
   unrelated: /birth|\bd\.?o\.?b\b|\bborn|\bdue\b|billing|printed|revised|생년|생일|납부|출력/,
@@ -36,7 +37,7 @@ const OTHER_SUBJECT = matchAny(
   /\b(?:offer|promotion|quote|freeze|frozen|closed|closure|holiday|break|half[- ]term|debit)\b/,
   /no (?:class|lesson)|instal+ment|휴관|휴강|휴회|정지|이벤트기간|행사|잔금/,
 );
-const KOREAN_SUFFIX = compose`^\.?${WEEKDAY}?(?:(?<start>부터|에?시작|에?개강)|(?<expiry>까지|에?만료|에?종료))(?!일)`;
+const KOREAN_SUFFIX = compose`^\.?${WEEKDAY}?(?:(?<start>부터|에?(?:시작|개강|개시))|(?<expiry>까지|에?(?:만료|종료|끝|소멸)))(?!일)`;
 const PAYMENT_DEADLINE = /^[^\t\d]{0,12}(?:납부|입금|결제)(?:해|하|바)/;
 const DOCUMENT_YEAR = /(?<![\d,$€£#-])20[2-9]\d(?![\d,]\d)/;
 

@@ -71,6 +71,7 @@ export function normalizeSpelling(text: string): string {
     applyReplacements(text, SPELLING_REPLACEMENTS)
       .toLowerCase()
       .replace(NUMBER_WORD, toDigits)
+      .replace(/\ba dozen\b/g, "12")
       // "ten (10)" has become "10 (10)".
       .replace(/\b(\d+) ?\(\1\)/g, "$1")
       .replace(/\b1(?:[- ](?:to|on|2)[- ]| ?: ?|대)1(?!\d)/g, "private")
