@@ -2,15 +2,15 @@ import sumBy from "lodash/sumBy";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { AlertNotice } from "@/components/contracts/AlertNotice";
 import { FAILURE_MESSAGES } from "@/components/contracts/contractText";
-import { ProgressBar } from "@/components/contracts/ProgressBar";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
-import type { Tone } from "@/components/ui/tones";
 import { useFormatter } from "@/context/AppContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { MAX_RECOGNIZED_PAGES } from "@/types/contractFile";
@@ -18,36 +18,47 @@ import { joinDetails } from "@/utils/formatter";
 
 import type { Attachment } from "./useAttachment";
 
-interface Status {
-  tone: Tone;
-  title: string;
-  message: string;
-}
-
-function getStatus({ progress, failure, findings }: Attachment): Status {
-  if (progress !== undefined)
-    return { tone: "neutral", title: "Reading the contract…", message: "You can keep typing." };
-  if (failure) {
-    const title = findings ? "Part of it couldn't be read." : "Nothing was filled in.";
-    return { tone: "attention", title, message: FAILURE_MESSAGES[failure] };
-  }
-  return findings
-    ? { tone: "good", title: "Filled in.", message: "Check each field before you save." }
-    : { tone: "attention", title: "No pass details were found.", message: "Enter them below." };
-}
-
 interface Props {
   attachment: Attachment;
   onRetry: () => void;
   onRemove: () => void;
 }
 
-export function AttachmentCard({ attachment, onRetry, onRemove }: Props): ReactNode {
-  const { drafts, progress, failure } = attachment;
-  const { formatQuantity } = useFormatter();
-  const status = getStatus(attachment);
-  useAnnouncement(`${status.title} ${status.message}`);
+function FilledNotice(): ReactNode {
+  const title = "Filled in.";
+  const message = "Check each field before you save.";
+  useAnnouncement(`${title} ${message}`);
+  return (
+    <View role="status">
+      <Notice tone="good" title={title} message={message} />
+    </View>
+  );
+}
 
+function ReadingStatus({ attachment, onRetry }: Omit<Props, "onRemove">): ReactNode {
+  const { progress, failure, findings } = attachment;
+  if (progress !== undefined)
+    return <ProgressBar label="Reading the contract…" percent={Math.round(progress * 100)} />;
+  if (failure) {
+    return (
+      <AlertNotice
+        title={findings ? "Couldn't read every page." : "Couldn't read the contract."}
+        message={FAILURE_MESSAGES[failure]}
+      >
+        <Button isCompact icon="refresh-cw" label="Retry" onPress={onRetry} />
+      </AlertNotice>
+    );
+  }
+  return findings ? (
+    <FilledNotice />
+  ) : (
+    <AlertNotice title="No pass details were found." message="Enter them below." />
+  );
+}
+
+export function AttachmentCard({ attachment, onRetry, onRemove }: Props): ReactNode {
+  const { drafts } = attachment;
+  const { formatQuantity } = useFormatter();
   const fileNames = drafts.flatMap((draft) => draft.originalName ?? []);
   const pageCount = sumBy(drafts, "pageCount");
   const isPartlyRead = drafts.some((draft) => draft.pageCount > MAX_RECOGNIZED_PAGES);
@@ -70,14 +81,7 @@ export function AttachmentCard({ attachment, onRetry, onRemove }: Props): ReactN
         </View>
         <IconButton icon="x" label="Remove contract" onPress={onRemove} />
       </View>
-      <View role="status">
-        <Notice {...status}>
-          {progress !== undefined && (
-            <ProgressBar label="Reading the contract" progress={progress} />
-          )}
-          {failure && <Button isCompact label="Retry" onPress={onRetry} />}
-        </Notice>
-      </View>
+      <ReadingStatus attachment={attachment} onRetry={onRetry} />
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { OptionGroup } from "@/components/ui/OptionGroup";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
 
+import { applyTerm } from "./applyTerm";
 import type { Fills } from "./contractFills";
 import type { PassFormHandle } from "./passFormSchema";
 import { SourceLine } from "./SourceLine";
@@ -18,7 +19,8 @@ interface Props {
 }
 
 /** Offers both readings of dates such as 05/03. A contract uses one order, so one choice sets all. */
-export function DateOrderChoice({ form: { control }, fills }: Props): ReactNode {
+export function DateOrderChoice({ form, fills }: Props): ReactNode {
+  const { control } = form;
   const { formatDate } = useFormatter();
   const start = useController({ control, name: "startDate" });
   const expiry = useController({ control, name: "expiryDate" });
@@ -49,6 +51,7 @@ export function DateOrderChoice({ form: { control }, fills }: Props): ReactNode 
         )}
         onChange={(index) => {
           for (const { field, dateOptions } of dates) field.onChange(dateOptions[index]);
+          applyTerm(form);
         }}
       />
     </Card>

@@ -5,9 +5,9 @@ import { View } from "react-native";
 import { FieldRow } from "@/components/ui/Field";
 import { FormPickerField } from "@/components/ui/FormFields";
 import { OptionGroup } from "@/components/ui/OptionGroup";
-import { getTermEnd } from "@/ledger/validity";
 import { isInputDate } from "@/utils/inputSchemas";
 
+import { applyTerm } from "./applyTerm";
 import { DateOrderChoice } from "./DateOrderChoice";
 import { FillNotes, FillsContext } from "./FillNotes";
 import type { PassFormHandle } from "./passFormSchema";
@@ -19,17 +19,10 @@ interface Props {
 }
 
 export function TermFields({ form, expiryHint }: Props): ReactNode {
-  const { control, getValues, setValue } = form;
+  const { control, setValue } = form;
   const [startDate, expiryDate] = useWatch({ control, name: ["startDate", "expiryDate"] });
   const { field: termField } = useController({ control, name: "termMonths" });
   const fills = use(FillsContext);
-
-  function applyTerm(termMonths: number | null): void {
-    const start = getValues("startDate");
-    if (termMonths !== null && isInputDate(start))
-      setValue("expiryDate", getTermEnd(start, termMonths), { shouldDirty: true });
-    if (form.getFieldState("expiryDate").invalid) void form.trigger("expiryDate");
-  }
 
   return (
     <View className="gap-1">
@@ -40,7 +33,7 @@ export function TermFields({ form, expiryHint }: Props): ReactNode {
             name="startDate"
             mode="date"
             label="Start date"
-            onChanged={() => applyTerm(getValues("termMonths"))}
+            onChanged={() => applyTerm(form)}
           />
           <FormPickerField
             control={control}
@@ -59,7 +52,7 @@ export function TermFields({ form, expiryHint }: Props): ReactNode {
         value={isInputDate(startDate) ? findTermMonths(startDate, expiryDate) : termField.value}
         onChange={(termMonths) => {
           termField.onChange(termMonths);
-          applyTerm(termMonths);
+          applyTerm(form);
         }}
       />
     </View>

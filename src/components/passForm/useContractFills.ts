@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { useFormatter } from "@/context/AppContext";
 import type { ContractFindings } from "@/ledger/extraction/findings";
 
+import { applyTerm } from "./applyTerm";
 import { createFills, type FieldName, type Fills, mergeFillValues } from "./contractFills";
 import type { PassFormHandle } from "./passFormSchema";
 import type { PassFormValues } from "./passFormValues";
@@ -45,6 +46,7 @@ export function useContractFills(
       form.clearErrors(name);
       editedNames.current.delete(name);
     }
+    applyTerm(form);
     setFills(nextFills);
   }
 

@@ -33,7 +33,7 @@ const UNTIL_PREVIOUS_DAY = compose`(?:by|until|than) the ${PREVIOUS_DAY}|${PREVI
 
 const CANCELLATION = /cancel|resched|rearrang|postpon|취소|캔슬|변경/;
 const NOTICE = matchAny(
-  /notice|notif|absen|(?:tell|call|text|inform) (?:us|me)|let (?:us|me) know|\b(?:move|change)/,
+  /notice|notif|absen|\b(?:tell|call|text|inform|contact|email|advise|know)\b|\b(?:move|change)/,
   /can(?:no|')t (?:attend|make|come)|연기|연락|통보|알려|불참|결석|차감/,
 );
 const CONSEQUENCE = /credit|forfeit|deduct|charged|\blos[et]\b|make-?up|보강|소진|소멸/;
@@ -42,7 +42,7 @@ const OTHER_DEADLINE =
 const OTHER_POLICY = matchAny(
   /wait(?:ing)?[- ]?list|freez|terminat|renew|cooling| of (?:signing|purchase)/,
   /cancel\w* (?:of )?(?:this|the|your) (?:agreement|contract|membership)/,
-  /\b(?:i|we|studio|trainer|tutor|teacher|coach|instructor) (?:(?:may|must|(?:ha|need)\w+ to) )?cancel/,
+  /\bi (?:have|need) to cancel|\b(?:we|studio|trainer|tutor|teacher|coach|instructor) (?:(?:may|must|(?:ha|need)\w+ to) )?cancel/,
   /대기|해지|휴회|정지|홀딩|폐강/,
 );
 const FREE_OF_CHARGE = /\bfree\b|without|no (?:charge|penalty|fee|cost)|무료|차감없|차감되지/;

@@ -14,11 +14,11 @@ const FUNCTION_WORD = /(?:a|an|the|of|for|per|to|in|on|at|is|are|each|before|you
 /** A word between a count and its unit: "private", "45-minute". */
 const MODIFIER = compose`\d+[- ]?${MEASURE}|(?!${FUNCTION_WORD}|${MEASURE})[a-z][a-z&/-]*,?`;
 const COUNT = compose`(?<![\d$€£₩#/]|\d[.,:-]|[a-z]-)(?<count>\d{1,3})(?![\d%]|[.,:/]\d)`;
-const KOREAN_UNIT = /회(?!원(?!권)|당|비|사)|세션|타임|차시|번(?!호|지|길)/;
+const KOREAN_UNIT = /회(?!원(?!권)|당|비|사)|세션|타임|차시|번(?=의?(?:수업|레슨|강습))/;
 const COUNT_LABEL = matchAny(
   compose`(?:number|no|#) of (?:[a-z]+ ){0,2}${UNIT}(?: [a-z]+){0,3}`,
   compose`(?:^|[\n\t])(?:[a-z]+ ){0,2}${UNIT}(?<=s)(?: [a-z]+){0,3}`,
-  /\bqty|quantity|\bcount|pack(?:age)? size|횟수|회차|수량|세션수|수업수/,
+  /\bqty|quantity|\bcount|purchased|pack(?:age)? size|횟수|회차|수량|세션수|수업수/,
 );
 
 const COUNT_FORMATS = [
@@ -31,7 +31,7 @@ const COUNT_FORMATS = [
   compose`(?<=${COUNT_LABEL}[:\s]{0,3})${COUNT}(?=[\t\n]| ?[(+x×])`,
 ];
 
-const FREQUENCY_BEFORE = /(?:주|매월|(?<![\d개])월|(?<!\d)1?일|하루|주일|달)에?[\s:(]*$/;
+const FREQUENCY_BEFORE = /(?:주|연|연간|매월|(?<![\d개])월|(?<!\d)1?일|하루|주일|달)에?[\s:(]*$/;
 const FREQUENCY_AFTER = /^ ?(?:(?:per|a|each|every|\/) ?(?:calendar )?(?:day|w|mo)|weekly|monthly)/;
 const PARTIAL_BEFORE = matchAny(
   /\b(?:up to|than|after|first|last|every|miss\w*|max\w*|minimum|least|limit\w*)(?: of| to)? $/,
@@ -40,9 +40,10 @@ const PARTIAL_BEFORE = matchAny(
 );
 const PARTIAL_AFTER = /^ (?:used|remaining|left|taken)|^(?:에한|까지|이상|이내|이하|초과|차감|씩)/;
 const POLICY =
-  /cancel|refund|freez|transfer|no-show|guest|취소|환불|양도|연기|연장|정지|홀딩|결석|보강/;
+  /cancel|refund|freez|transfer|no-show|guest|취소|환불|양도|연기|연장|휴회|정지|홀딩|결석|보강/;
 const TOTAL_BEFORE = /(?:total(?: [a-z]+){0,3}|총[가-힣]{0,4}|합계)[:\s]*$|= ?$/;
 const TOTAL_AFTER = /^ (?:in (?:total|all)|total\b(?![:\s]+\W?\d)|altogether)/;
+const LABEL_BEFORE = compose`${COUNT_LABEL}[:\t]+$`;
 const PURCHASE = compose`${BUNDLE}|${COUNT_LABEL}|purchas|buy|bought|program|등록|상품|구매|권`;
 
 const BONUS_WORD = /bonus|free|complimentary|extra|gift|서비스|보너스|무료|증정|추가/;
@@ -54,16 +55,20 @@ const BONUS_FORMATS = [
 ];
 const BONUS_NOT_ADDED = /\bif\b|\bwhen\b|refer|includ|포함|소개|추천|재등록|작성시/;
 
-const SCORES = { total: 3, purchase: 2, unlabelled: 1, unrelated: 0 };
+/** A smaller count with no label is usually a limit, such as the number of freezes. */
+const MIN_UNLABELLED_COUNT = 4;
+const SCORES = { total: 4, labelled: 3, purchase: 2, unlabelled: 1, unrelated: 0 };
 
-function scoreMention({ before, after, sentence }: Mention): number {
+function scoreMention({ groups, before, after, sentence }: Mention): number {
   const isFrequency = FREQUENCY_BEFORE.test(before) || FREQUENCY_AFTER.test(after);
   const isPartial = PARTIAL_BEFORE.test(before) || PARTIAL_AFTER.test(after);
   if (isFrequency || isPartial || /per (?:week|month)[:\s]+$/.test(before)) return SCORES.unrelated;
   if (TOTAL_BEFORE.test(before) || TOTAL_AFTER.test(after))
     return POLICY.test(before) ? SCORES.unrelated : SCORES.total;
   if (POLICY.test(sentence)) return SCORES.unrelated;
-  return PURCHASE.test(sentence) ? SCORES.purchase : SCORES.unlabelled;
+  if (LABEL_BEFORE.test(before)) return SCORES.labelled;
+  if (PURCHASE.test(sentence)) return SCORES.purchase;
+  return Number(groups.count) >= MIN_UNLABELLED_COUNT ? SCORES.unlabelled : SCORES.unrelated;
 }
 
 function findBonuses(document: ContractDocument): Mention[] {

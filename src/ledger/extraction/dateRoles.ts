@@ -12,12 +12,12 @@ const RANGE_CONNECTOR =
 
 const LABELS = {
   start: matchAny(
-    /\b(?:start|begin|commenc|effect|activ(?:e|at)|from\b|first (?:day|class|lesson|session))/,
+    /\b(?:start|begin|commenc|effect|activ(?:e|at)|from\b|on or after|first (?:day|class|lesson|session))/,
     /시작|개시|개강|첫수업/,
   ),
   expiry: matchAny(
     /\b(?:expir|exp\b|end(?:s|ing)?\b|until|till\b|thr(?:ough|u)\b|finish|runs? out)/,
-    /\b(?:laps|conclud|terminat|ceas|completion|(?:void|valid|forfeited) after)/,
+    /\b(?:laps|conclud|terminat|ceas|completion|later than|on or before|(?:void|valid|forfeited) after)/,
     /(?:valid|good) (?:up )?to\b|(?:^|\t)to\b|(?:last|final) (?:valid )?(?:day|date|class|lesson|session)/,
     /\b(?:used?|completed?|taken?|redeem(?:ed)?)\b(?: [a-z]+){0,4}[ -](?:by|before|than)\b/,
     /만료|종료|만기|종강|마감|(?:유효|사용|이용|소진)기한|마지막수업/,
@@ -37,7 +37,7 @@ const OTHER_SUBJECT = matchAny(
   /\b(?:offer|promotion|quote|freeze|frozen|closed|closure|holiday|break|half[- ]term|debit)\b/,
   /no (?:class|lesson)|instal+ment|휴관|휴강|휴회|정지|이벤트기간|행사|잔금/,
 );
-const KOREAN_SUFFIX = compose`^\.?${WEEKDAY}?(?:(?<start>부터|에?(?:시작|개강|개시))|(?<expiry>까지|에?(?:만료|종료|끝|소멸)))(?!일)`;
+const KOREAN_SUFFIX = compose`^\.?${WEEKDAY}?(?:(?<start>부터|에?(?:시작|개강|개시))|(?<expiry>까지|이?(?:지나|경과)|이후[^\d]*소멸|에?(?:만료|종료|끝|소멸)))(?!일)`;
 const PAYMENT_DEADLINE = /^[^\t\d]{0,12}(?:납부|입금|결제)(?:해|하|바)/;
 const DOCUMENT_YEAR = /(?<![\d,$€£#-])20[2-9]\d(?![\d,]\d)/;
 
@@ -47,8 +47,8 @@ export interface DateCandidate extends Candidate<CalendarDate> {
   role: DateRole;
 }
 
-function isRangeEnd(mention: DateMention | undefined): mention is DateMention {
-  if (!mention || mention.label === mention.before) return false;
+function isRangeEnd(mention: DateMention): boolean {
+  if (mention.label === mention.before) return false;
   return RANGE_CONNECTOR.test(removeMatches(mention.label, WEEKDAY));
 }
 
@@ -96,7 +96,7 @@ export function listDateCandidates(document: ContractDocument, order: DateOrder)
   return mentions.flatMap((mention, index) => {
     if (isRangeEnd(mention)) return [];
     const next = mentions[index + 1];
-    if (!isRangeEnd(next)) {
+    if (!next || !isRangeEnd(next)) {
       const { role, score } = classifyDate(mention);
       const previous = role === "expiry" ? mentions[index - 1] : undefined;
       const [, dated = mention] = completeRange(previous ?? mention, mention, documentYear);

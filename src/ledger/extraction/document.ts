@@ -17,6 +17,8 @@ export interface Line {
   /** As printed. */
   cells: string[];
   sourceLine: string;
+  /** Whether the paragraph continues on the next line. */
+  isWrapped: boolean;
   /** The offset of the line in `ContractDocument.text`. */
   start: number;
 }
@@ -61,7 +63,7 @@ function findHeaders(rows: string[][], rowIndex: number): string[] {
   return cells.length > 2 ? findHeaders(rows, rowIndex - 1) : [];
 }
 
-function isWrapped(cells: string[], nextCells: string[] = []): boolean {
+function continuesOnNextRow(cells: string[], nextCells: string[] = []): boolean {
   const text = cells.at(-1) ?? "";
   const [nextText = ""] = nextCells;
   if (nextCells.length !== 1 || /\D[.!?]$/.test(text) || ITEM_START.test(nextText)) return false;
@@ -86,10 +88,11 @@ export function parseDocument(recognizedText: string): ContractDocument {
     const labelled = cells.map((cell, index) =>
       headers[index] ? `${headers[index]}: ${cell}` : cell,
     );
-    lines.push({ cells, sourceLine: cells.join(" "), start: text.length });
-    text += normalizeSpelling(labelled.join("\t"));
     const nextCells = rows[rowIndex + 1];
-    if (!isWrapped(cells, nextCells)) text += "\n";
+    const isWrapped = continuesOnNextRow(cells, nextCells);
+    lines.push({ cells, isWrapped, sourceLine: cells.join(" "), start: text.length });
+    text += normalizeSpelling(labelled.join("\t"));
+    if (!isWrapped) text += "\n";
     else if (!HANGUL.test(`${text.at(-1)}${nextCells?.[0]?.[0]}`)) text += " ";
   });
 

@@ -10,7 +10,7 @@ const UNLIMITED =
 const MEMBERSHIP = matchAny(
   /(?:\d[- ](?:month|year|day)|annual|monthly|quarterly|season|gym)(?: [a-z-]+){0,2} (?:membership|pass)/,
   /membership.{0,30}(?:\d[- ](?:month|year)|annual)/,
-  /(?:\d개월|\d년|연간)(?:회원|이용|정기)?권|정기권|(?:헬스|회원권|이용권).{0,10}\d개월/,
+  /(?:\d개월|\d년|연간)(?:회원|이용|정기)?권|정기권|(?:헬스|회원권|이용권).{0,20}\d개월/,
 );
 /** Wording of a count pass, whose count may be unreadable. */
 const DEDUCTION = /deduct|per session|unused (?:session|class|lesson)|차감|횟수|회당/;

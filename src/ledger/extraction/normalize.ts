@@ -36,6 +36,8 @@ const SPELLING_REPLACEMENTS: Replacement[] = [
   [/\b[lI](?=\d|,\d{3})|(?<=\d)[lI]\b/g, "1"],
   // "10회" in a serif font is recognized as "108]".
   [/(?<=(?:^|[\s가-힣])\d{1,2})[238]\]/g, "회"],
+  // 월 between a year and a day is recognized as a digit or a Latin letter.
+  [/(?<=년 ?(?:1[0-2]|0?[1-9]))[28%&A-Za-z](?= \d{1,2}일)/g, "월"],
   // Stray spaces around a thousands separator.
   [/(?<=\d) ?, ?(?=\d{3}(?!\d))/g, ","],
   // Periods that do not end a sentence.
