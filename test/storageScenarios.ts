@@ -1,11 +1,15 @@
 import { strFromU8, strToU8 } from "fflate";
 
+import { putSessions } from "@/ledger/sessionUpdates";
 import type { AppStore } from "@/store/appStore";
 import { createBackup, previewRestore } from "@/store/backupActions";
-import type { AppData } from "@/types/appData";
+import { updateLedgers } from "@/store/ledgerActions";
+import type { AppData, LedgerUpdate } from "@/types/appData";
 import type { RestoreChoices } from "@/types/backup";
 import type { ContractFile } from "@/types/contractFile";
+import type { Session } from "@/types/session";
 
+import { buildAppData, buildLedger, buildSession } from "./builders";
 import { createTestServices } from "./createTestServices";
 import { openStore } from "./openStore";
 import { buildPickedFile } from "./standIns/files";
@@ -62,4 +66,21 @@ export function readFileTexts({ services }: Device) {
   return Object.fromEntries(
     [...services.fileStore.files].map(([name, { bytes }]) => [name, strFromU8(bytes)]),
   );
+}
+
+export function buildSessions(length: number, fields: Partial<Session> = {}) {
+  return Array.from({ length }, () => buildSession(fields));
+}
+
+export function openWithSessions(sessions: Session[]) {
+  return openDevice(buildAppData([buildLedger({ pass: { id: "p1" }, sessions })]));
+}
+
+export async function updatePass({ store, services }: Device, update: LedgerUpdate, passId = "p1") {
+  await updateLedgers(store, [{ passId, update }]);
+  await waitForMaintenance(services);
+}
+
+export function saveSession(device: Device, session = buildSession({ passId: "p1" })) {
+  return updatePass(device, (ledger) => putSessions(ledger, [session]), session.passId);
 }

@@ -1,18 +1,20 @@
 import { buildAppData, buildCheck, buildLedger, buildSession } from "@test/builders";
-import { createTestServices } from "@test/createTestServices";
 import { openStore } from "@test/openStore";
 import { cloneDevice, createLimitedStore, getStoredBytes } from "@test/standIns/faultyStorage";
-import { buildStoredContract, type Device, openDevice } from "@test/storageScenarios";
+import {
+  buildSessions,
+  buildStoredContract,
+  type Device,
+  openDevice,
+  openWithSessions,
+  saveSession,
+  updatePass,
+} from "@test/storageScenarios";
 import { readStoredData, waitForMaintenance } from "@test/storedData";
 import * as fc from "fast-check";
-import { randomUUID } from "node:crypto";
 
-import { putSessions } from "@/ledger/sessionUpdates";
-import { updateLedgers } from "@/store/ledgerActions";
 import { deletePass } from "@/store/passActions";
-import type { LedgerUpdate } from "@/types/appData";
 import type { Session } from "@/types/session";
-import { ValueTooLargeError } from "@/types/storageErrors";
 
 import { ROOT_KEY } from "./keys";
 
@@ -25,23 +27,6 @@ const data = buildAppData([
   }),
   buildLedger({ pass: { id: "p2" }, sessions: [buildSession()] }),
 ]);
-
-function buildSessions(length: number, fields: Partial<Session> = {}) {
-  return Array.from({ length }, () => buildSession(fields));
-}
-
-function openWithSessions(sessions: Session[]) {
-  return openDevice(buildAppData([buildLedger({ pass: { id: "p1" }, sessions })]));
-}
-
-async function updatePass({ store, services }: Device, update: LedgerUpdate, passId = "p1") {
-  await updateLedgers(store, [{ passId, update }]);
-  await waitForMaintenance(services);
-}
-
-function saveSession(device: Device, session = buildSession({ passId: "p1" })) {
-  return updatePass(device, (ledger) => putSessions(ledger, [session]), session.passId);
-}
 
 function getLedger({ store }: Device, passId = "p1") {
   return store.getState().data.ledgers.get(passId)!;
@@ -171,46 +156,6 @@ describe("deleting", () => {
 
     expect([...services.primaryStore.values.keys()]).toEqual([ROOT_KEY]);
     expect(services.snapshotStore.values.size + services.fileStore.files.size).toBe(0);
-  });
-});
-
-describe("limits", () => {
-  test("Android's default 6 MB holds 10,000 sessions on one pass and 200 contract pages", async () => {
-    const sessions = buildSessions(10_000, {
-      state: "attended",
-      seriesId: randomUUID(),
-      cancelDeadline: "2027-01-10T19:00:00.000",
-      isDeadlineFromRule: true,
-      settledAt: "2027-01-11T20:00:00.000",
-    }).map((session) => ({ ...session, id: randomUUID() }));
-    const contractFiles = Array.from({ length: 200 }, () =>
-      buildStoredContract(randomUUID(), { ocrText: "환불 규정 ".repeat(250) }),
-    );
-    const ledger = buildLedger({ pass: { id: randomUUID() }, sessions, contractFiles });
-    const services = { ...createTestServices(), primaryStore: createLimitedStore(6 * 1024 * 1024) };
-    const device = await openStore({ data: buildAppData([ledger]), services });
-
-    await saveSession(device, buildSession({ passId: ledger.pass.id }));
-    services.snapshotStore.values.clear();
-
-    const stored = (await readStoredData(services)).ledgers.get(ledger.pass.id)!;
-    expect(stored.sessions).toHaveLength(10_001);
-    expect(stored.contractFiles).toEqual(ledger.contractFiles);
-  });
-
-  test("sessions with long notes are split into values under 1 MB", async () => {
-    const { services } = await openWithSessions(buildSessions(100, { note: "가".repeat(8000) }));
-
-    const valueSizes = [...services.primaryStore.values.values()].map((value) =>
-      Buffer.byteLength(value),
-    );
-    expect(Math.max(...valueSizes)).toBeLessThanOrEqual(1_000_000);
-  });
-
-  test("one record over 1 MB in bytes is refused", async () => {
-    const session = buildSession({ passId: "p1", note: "가".repeat(340_000) });
-
-    await expect(saveSession(await openDevice(data), session)).rejects.toThrow(ValueTooLargeError);
   });
 });
 

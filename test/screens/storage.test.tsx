@@ -2,20 +2,14 @@ import { zipBackup } from "@test/backups";
 import { buildAppData, buildLedger } from "@test/builders";
 import { createTestServices } from "@test/createTestServices";
 import { renderApp } from "@test/renderApp";
+import { pressButton } from "@test/screenActions";
 import { buildPickedFile } from "@test/standIns/files";
 import { readStoredData, seedData } from "@test/storedData";
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
 
 const data = buildAppData([buildLedger()]);
 const FIVE_WEEKS_LATER = "2027-02-05T12:00:00.000";
 const SUGGESTION_TEXT = "No backup in the last 30 days.";
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
 
 test("the empty first screen restores a backup and releases the picked file", async () => {
   const { services } = await renderApp();
