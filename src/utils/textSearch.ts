@@ -41,8 +41,10 @@ export function createSearchIndex(text: string): SearchIndex {
 
 function createTermPattern(term: string): string {
   const { foldedText } = createSearchIndex(term.normalize("NFC"));
-  // Recognition confuses a comma with a period, which matters in amounts and dates.
-  return escapeRegExp(foldedText).replace(/(\d)(,|\\\.)/g, "$1[.,]");
+  // In amounts and dates, recognition confuses a comma with a period and drops thousands separators.
+  return escapeRegExp(foldedText)
+    .replace(/(\d),(?=\d{3})/g, "$1[.,]?")
+    .replace(/(\d)(,|\\\.)/g, "$1[.,]");
 }
 
 /** Finds any of `terms`, ignoring case, accents and whitespace. Ranges are ordered and disjoint. */

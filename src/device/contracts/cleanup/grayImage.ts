@@ -1,6 +1,6 @@
 export const WHITE = 255;
-/** On a flattened page, darker pixels are ink. */
-export const INK_THRESHOLD = 170;
+/** Once the lighting is flat, darker pixels are ink. */
+export const INK_THRESHOLD = 215;
 
 /** Row-major luminance, from 0 (black) to `WHITE`. */
 export interface GrayImage {
@@ -21,9 +21,11 @@ export function createImage(
   return { width, height, pixels };
 }
 
-/** Returns `WHITE` outside the image. */
+/** Coordinates outside the image read the nearest edge pixel. */
 export function getPixel({ width, height, pixels }: GrayImage, x: number, y: number): number {
-  return x >= 0 && x < width && y >= 0 && y < height ? (pixels[y * width + x] ?? WHITE) : WHITE;
+  const column = Math.max(0, Math.min(x, width - 1));
+  const row = Math.max(0, Math.min(y, height - 1));
+  return pixels[row * width + column] ?? WHITE;
 }
 
 /** Interpolates bilinearly at fractional coordinates. */
