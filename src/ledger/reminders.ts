@@ -112,6 +112,10 @@ export function listReminders({ ledgers, settings }: AppData, now: LocalDateTime
   );
 }
 
+export function listFutureReminders(data: AppData, now: LocalDateTime): Reminder[] {
+  return listReminders(data, now).filter((reminder) => reminder.fireAt > now);
+}
+
 /** Selects what the scheduler must hold from the result of `listReminders`. */
 export function selectDueReminders(reminders: Reminder[], now: LocalDateTime): Reminder[] {
   const future = reminders.filter((reminder) => reminder.fireAt > now);

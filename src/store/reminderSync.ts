@@ -9,6 +9,7 @@ import {
   selectDueReminders,
 } from "@/ledger/reminders";
 import type { AppData } from "@/types/appData";
+import type { LocalDateTime } from "@/types/primitives";
 import type { Services } from "@/types/services";
 import { truncateToMinute } from "@/utils/calendar";
 import type { Formatter } from "@/utils/formatter";
@@ -32,11 +33,9 @@ export function createReminderSync(
   const mutex = new Mutex();
   /** The instant and text with which this process scheduled each id. */
   const signaturesById = new Map<string, string>();
-  /** The state on which the last commit failed. The commit is retried only after it changes. */
-  let failedCommitData: AppData | undefined;
+  let lastCommitKey: string | undefined;
 
-  /** Keeps a reminder whose `fireAt` has passed, because its delivery may be delayed. */
-  async function cancelObsolete(reminders: Reminder[]): Promise<void> {
+  async function cancelAllExcept(reminders: Reminder[]): Promise<void> {
     const validIds = new Set(reminders.map((reminder) => reminder.id));
     const listedIds = await notificationCenter.listNotificationIds();
     for (const id of new Set([...listedIds, ...signaturesById.keys()])) {
@@ -61,17 +60,21 @@ export function createReminderSync(
     }
   }
 
-  async function commitNotificationIds(scheduled: Reminder[]): Promise<void> {
+  /**
+   * Commits at most once a minute for the same inputs. Otherwise a failing store, or a second tab
+   * that computes other ids, would cause a write loop.
+   */
+  async function commitNotificationIds(scheduled: Reminder[], now: LocalDateTime): Promise<void> {
     const assignIds = (data: AppData): AppData =>
       putLedgers(data, assignNotificationIds(data.ledgers.values(), scheduled));
     const { data } = store.getState();
-    if (data === failedCommitData || assignIds(data) === data) return;
-    try {
-      await store.commit(assignIds);
-    } catch (error) {
-      failedCommitData = store.getState().data;
-      throw error;
-    }
+    if (assignIds(data) === data) return;
+
+    const stamps = [...data.ledgers.values()].map(({ pass }) => pass.lastStampAt);
+    const commitKey = JSON.stringify([now, stamps, scheduled.map(({ id }) => id)]);
+    if (commitKey === lastCommitKey) return;
+    lastCommitKey = commitKey;
+    await store.commit(assignIds);
   }
 
   async function syncScheduler(): Promise<void> {
@@ -80,10 +83,13 @@ export function createReminderSync(
       const now = truncateToMinute(clock.getLocalTime());
       const reminders = isGranted ? listReminders(store.getState().data, now) : [];
       const due = selectDueReminders(reminders, now);
+      // An elapsed reminder may still await a delayed delivery, or be on display.
+      const elapsed = reminders.filter((reminder) => reminder.fireAt <= now);
 
-      await cancelObsolete([...reminders, ...due]);
+      await cancelAllExcept([...elapsed, ...due]);
       for (const reminder of due) await scheduleIfChanged(reminder);
-      await commitNotificationIds(due.filter((reminder) => signaturesById.has(reminder.id)));
+      const scheduled = due.filter((reminder) => signaturesById.has(reminder.id));
+      await commitNotificationIds(scheduled, now);
     } catch (error) {
       console.warn("Reminder sync failed.", error);
     }
