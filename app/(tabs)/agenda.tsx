@@ -1,8 +1,10 @@
 import groupBy from "lodash/groupBy";
 import { type ReactNode, useState } from "react";
 
+import { AddToCalendarButton } from "@/components/agenda/AddToCalendarButton";
 import { AgendaMonth } from "@/components/agenda/AgendaMonth";
 import { HolderFilter } from "@/components/pass/HolderFilter";
+import { DeadlineBanner } from "@/components/reminders/DeadlineBanner";
 import { type ListSection, SessionList } from "@/components/session/SessionList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
@@ -39,6 +41,7 @@ export default function AgendaRoute(): ReactNode {
 
   const actions = (
     <>
+      <AddToCalendarButton ledgers={ledgers} settings={data.settings} now={now} />
       {selectedDate ? (
         <IconButton
           variant="well"
@@ -59,6 +62,7 @@ export default function AgendaRoute(): ReactNode {
   const header = (
     <>
       <HolderFilter {...holderSelection} />
+      <DeadlineBanner ledgers={ledgers} />
       {selectedDate && (
         <AgendaMonth
           sessionsByDate={sessionsByDate}
