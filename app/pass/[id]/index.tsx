@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { createPassRoute, type LedgerProps } from "@/components/pass/createPassRoute";
 import { PassMenu } from "@/components/pass/PassMenu";
@@ -7,6 +8,7 @@ import { describeExpiry, describePass } from "@/components/pass/passText";
 import { SessionList } from "@/components/session/SessionList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
+import { Subtitle } from "@/components/ui/TitleBar";
 import { useFormatter } from "@/context/AppContext";
 import { listPassSections } from "@/ledger/sessionGroups";
 import { summarizePass } from "@/ledger/summary";
@@ -20,13 +22,20 @@ function PassDetailScreen({ ledger, now }: LedgerProps): ReactNode {
   );
 
   return (
-    <Screen title={ledger.pass.name} subtitle={subtitle} actions={<PassMenu ledger={ledger} />}>
+    <Screen title={ledger.pass.name} actions={<PassMenu ledger={ledger} />}>
       <SessionList
         scope="pass"
         ledgers={[ledger]}
         sections={listPassSections(ledger, now)}
         now={now}
-        header={<PassOverview ledger={ledger} now={now} />}
+        header={
+          <>
+            <View className="-mt-1">
+              <Subtitle text={subtitle} />
+            </View>
+            <PassOverview ledger={ledger} now={now} />
+          </>
+        }
         empty={
           <EmptyState
             title="No sessions yet"

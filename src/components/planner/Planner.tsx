@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import type { LedgerProps } from "@/components/pass/createPassRoute";
@@ -17,6 +17,9 @@ import { getScenarioError } from "./planText";
 import { ScenarioCard } from "./ScenarioCard";
 import { ScenarioFields } from "./ScenarioFields";
 
+/** Longer date lists would push the weekday controls off the screen. */
+const MAX_EXPANDED_DATE_COUNT = 16;
+
 export function Planner({ ledger, now }: LedgerProps): ReactNode {
   const { formatCount, formatDate } = useFormatter();
   const showToast = useToast();
@@ -24,11 +27,15 @@ export function Planner({ ledger, now }: LedgerProps): ReactNode {
   const { balance, validity } = summarizePass(ledger, now);
   const editor = useScenarios(ledger, today);
   const { scenarios, selected, drafts } = editor;
+  const [showsAllDates, setShowsAllDates] = useState(false);
 
   const plans = scenarios.map((scenario) =>
     getScenarioError(scenario) ? undefined : computePlan(ledger, scenario, now),
   );
   const selectedPlan = plans[scenarios.indexOf(selected)];
+  const hasLongList = plans.some(
+    (plan) => plan && plan.visitDates.length + plan.spareDates.length > MAX_EXPANDED_DATE_COUNT,
+  );
   const canAdd = scenarios.length < MAX_SCENARIO_COUNT && !plans.includes(undefined);
   const shortfallCount =
     selectedPlan && selected.slots.length === DAYS_PER_WEEK
@@ -70,11 +77,22 @@ export function Planner({ ledger, now }: LedgerProps): ReactNode {
             scenario={scenario}
             plan={plans[index]}
             today={today}
+            isCollapsed={hasLongList && !showsAllDates}
             isSelected={scenario === selected}
             onSelect={() => editor.selectScenario(scenario.id)}
           />
         ))}
       </View>
+      {hasLongList && (
+        <Button
+          isCompact
+          variant="plain"
+          className="-my-2"
+          icon={showsAllDates ? "chevron-up" : "chevron-down"}
+          label={showsAllDates ? "Show fewer dates" : "Show all dates"}
+          onPress={() => setShowsAllDates(!showsAllDates)}
+        />
+      )}
       {shortfallCount > 0 && (
         <Notice
           tone="attention"

@@ -15,9 +15,11 @@ import { formatDateList, getScenarioError, getScenarioTitle } from "./planText";
 interface ResultProps {
   plan: Plan;
   today: CalendarDate;
+  /** Limits each date list to a few lines. */
+  isCollapsed: boolean;
 }
 
-function PlanResult({ plan, today }: ResultProps): ReactNode {
+function PlanResult({ plan, today, isCollapsed }: ResultProps): ReactNode {
   const formatter = useFormatter();
   const { formatCount, formatDate } = formatter;
   const { targetVisitCount, visitDates, spareDates, runOutDate, laterBookingDate } = plan;
@@ -57,12 +59,17 @@ function PlanResult({ plan, today }: ResultProps): ReactNode {
         </Text>
       )}
       {visitDates.length > 0 && (
-        <Text variant="caption" color="soft" testID="plan-dates">
+        <Text
+          variant="caption"
+          color="soft"
+          testID="plan-dates"
+          numberOfLines={isCollapsed ? 4 : undefined}
+        >
           {formatDateList(visitDates, formatter)}
         </Text>
       )}
       {spareDates.length > 0 && (
-        <Text variant="caption" color="quiet">
+        <Text variant="caption" color="quiet" numberOfLines={isCollapsed ? 2 : undefined}>
           Spare: {formatDateList(spareDates, formatter)}
         </Text>
       )}
@@ -70,16 +77,21 @@ function PlanResult({ plan, today }: ResultProps): ReactNode {
   );
 }
 
-interface Props {
+interface Props extends Omit<ResultProps, "plan"> {
   scenario: PlanScenario;
   /** Undefined while the scenario is incomplete. */
   plan: Plan | undefined;
-  today: CalendarDate;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function ScenarioCard({ scenario, plan, today, isSelected, onSelect }: Props): ReactNode {
+export function ScenarioCard({
+  scenario,
+  plan,
+  isSelected,
+  onSelect,
+  ...resultProps
+}: Props): ReactNode {
   const formatter = useFormatter();
   return (
     <Pressable
@@ -90,7 +102,7 @@ export function ScenarioCard({ scenario, plan, today, isSelected, onSelect }: Pr
     >
       <Text variant="bodyStrong">{getScenarioTitle(scenario, formatter)}</Text>
       {plan ? (
-        <PlanResult plan={plan} today={today} />
+        <PlanResult plan={plan} {...resultProps} />
       ) : (
         <Text variant="caption" color="attention">
           {getScenarioError(scenario)}

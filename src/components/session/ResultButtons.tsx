@@ -20,7 +20,7 @@ export function ResultButtons({ canConfirmBooking, onSelect }: Props): ReactNode
     ? [...RESULT_STATES, "confirmed"]
     : RESULT_STATES;
   return (
-    <View className="flex-row flex-wrap gap-1.5 px-3 pb-3">
+    <View className="flex-row flex-wrap gap-1.5 px-3 pb-3 max-[359px]:gap-1 max-[359px]:px-1.5 max-[359px]:pb-1.5">
       {states.map((state) => (
         <Button
           key={state}

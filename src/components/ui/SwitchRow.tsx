@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
 import { Pressable, Switch, View } from "react-native";
 
+import palettes from "@/data/palette.json";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Text } from "./Text";
+
+// The thumb is light in both themes. `activeThumbColor` is an untyped prop of react-native-web.
+const THUMB_COLORS = { thumbColor: palettes.light.card, activeThumbColor: palettes.light.card };
 
 export interface SwitchRowProps {
   label: string;
@@ -14,8 +18,6 @@ export interface SwitchRowProps {
 
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   const palette = usePalette();
-  // react-native-web has a separate, untyped prop for the thumb of a switch that is on.
-  const thumbColors = { thumbColor: palette.card, activeThumbColor: palette.card };
   return (
     <View className="flex-row items-center gap-3">
       <Pressable
@@ -38,7 +40,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
         onValueChange={onChange}
         trackColor={{ false: palette.outline, true: palette.good }}
         ios_backgroundColor={palette.outline}
-        {...thumbColors}
+        {...THUMB_COLORS}
       />
     </View>
   );

@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
+/** Titles do not scroll, so they grow less than body text. The `web:` classes set the same cap. */
+const MAX_TITLE_SCALE = 1.5;
+
 const VARIANT_CLASSES = {
-  display: "font-display text-display",
-  title: "font-display text-title",
+  display: "font-display text-display web:text-[min(1.875rem,45px)] web:leading-[1.27]",
+  title: "font-display text-title web:text-[min(1.4375rem,34.5px)] web:leading-[1.3]",
   heading: "font-display text-heading",
   body: "font-body text-body",
   bodyStrong: "font-emphasis text-body",
@@ -43,6 +46,9 @@ export function Text({
     <NativeText
       role={headingLevel && "heading"}
       aria-level={headingLevel}
+      maxFontSizeMultiplier={
+        variant === "display" || variant === "title" ? MAX_TITLE_SCALE : undefined
+      }
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
       {...props}
     />

@@ -13,6 +13,15 @@ export interface TitleBarProps {
   actions?: ReactNode;
 }
 
+/** Aligns with the title. A screen with a long subtitle renders it in its scroller instead. */
+export function Subtitle({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="caption" color="quiet" className="pl-[30px]">
+      {text}
+    </Text>
+  );
+}
+
 export function TitleBar({ title, subtitle, overline, actions }: TitleBarProps): ReactNode {
   if (overline !== undefined) {
     return (
@@ -24,14 +33,14 @@ export function TitleBar({ title, subtitle, overline, actions }: TitleBarProps):
           <Text variant="display" headingLevel={1} className="shrink">
             {title}
           </Text>
-          <View className="flex-row items-center gap-1">{actions}</View>
+          <View className="ml-auto flex-row items-center gap-1">{actions}</View>
         </View>
       </View>
     );
   }
 
   return (
-    <View className="pb-2 pt-3">
+    <View className="pt-[12px]">
       <View className="flex-row items-start pl-[2px] pr-[6px]">
         <IconButton icon="chevron-left" label="Back" onPress={goBack} />
         <Text variant="title" headingLevel={1} className="flex-1 pb-[7px] pr-2 pt-[7px]">
@@ -40,13 +49,9 @@ export function TitleBar({ title, subtitle, overline, actions }: TitleBarProps):
         {actions}
       </View>
       {subtitle ? (
-        <Text
-          variant="caption"
-          color="quiet"
-          className="pointer-events-none -mt-[5px] pl-[46px] pr-gutter"
-        >
-          {subtitle}
-        </Text>
+        <View className="pointer-events-none -mt-[5px] px-gutter pb-2">
+          <Subtitle text={subtitle} />
+        </View>
       ) : null}
     </View>
   );
