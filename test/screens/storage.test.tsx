@@ -1,5 +1,5 @@
-import { zipBackup } from "@test/backups";
-import { buildAppData, buildLedger } from "@test/builders";
+import { buildMinimalBackup, zipBackup } from "@test/backups";
+import { buildAppData, buildLedger, buildSession } from "@test/builders";
 import { createTestServices } from "@test/createTestServices";
 import { renderApp } from "@test/renderApp";
 import { pressButton } from "@test/screenActions";
@@ -22,6 +22,23 @@ test("the empty first screen restores a backup and releases the picked file", as
   expect(await screen.findByText("Restored 1 pass")).toBeOnTheScreen();
   expect(screen.getByText("Reformer 20")).toBeOnTheScreen();
   expect(file.isReleased).toBe(true);
+});
+
+test("a restore schedules the reminders of its bookings", async () => {
+  const { services } = await renderApp({ url: "/settings" });
+  const sessions = [buildSession({ id: "booking", passId: "p1" })];
+  services.filePicker.queue.push([
+    buildPickedFile("backup.zip", zipBackup({ ...buildMinimalBackup(), sessions })),
+  ]);
+
+  await pressButton("Restore from backup");
+  await pressButton("Restore");
+
+  await waitFor(() =>
+    expect([...services.reminderScheduler.scheduled.values()]).toContainEqual(
+      expect.objectContaining({ sessionId: "booking" }),
+    ),
+  );
 });
 
 test.each([
