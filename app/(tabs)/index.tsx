@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { EmptyPassList } from "@/components/pass/EmptyPassList";
 import { HolderFilter } from "@/components/pass/HolderFilter";
 import { PassCard } from "@/components/pass/PassCard";
+import { DeadlineBanner } from "@/components/reminders/DeadlineBanner";
 import { RemindersOffBanner } from "@/components/reminders/RemindersOffBanner";
 import { StorageNotices } from "@/components/storage/StorageNotices";
 import { IconButton } from "@/components/ui/IconButton";
@@ -59,6 +60,7 @@ export default function PassListRoute(): ReactNode {
         </View>
       )}
       <StorageNotices />
+      <DeadlineBanner ledgers={ledgers} />
       <RemindersOffBanner />
     </>
   );
