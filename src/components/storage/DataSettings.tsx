@@ -19,7 +19,7 @@ export function DataSettings(): ReactNode {
     <>
       <SectionLabel title="Backup" />
       <Card className="gap-2 p-gutter">
-        <Text variant="bodyStrong" aria-live="polite">
+        <Text variant="bodyStrong" aria-live="polite" testID="last-backup">
           {lastBackupAt
             ? `Last backup made ${formatTimestamp(formatter, lastBackupAt)}`
             : "No backup yet"}
