@@ -1,5 +1,7 @@
 import type { PrintServices } from "@/types/services/printing";
 
+import { printer } from "./printer";
+
 export function createPrintServices(): PrintServices {
-  return {};
+  return { printer };
 }
