@@ -24,7 +24,7 @@ export interface Forecast {
  * Returns counts used per day. The window ends yesterday: including today would lower the pace
  * every morning until that day's class is logged.
  */
-function computeDailyPace(
+export function computeDailyPace(
   { pass, sessions, balanceChecks }: PassLedger,
   today: CalendarDate,
 ): number | undefined {
