@@ -6,6 +6,7 @@ import { type Tab, TabBar } from "@/components/ui/TabBar";
 const TABS: Tab[] = [
   { routeName: "index", label: "Passes", icon: "credit-card" },
   { routeName: "agenda", label: "Agenda", icon: "calendar" },
+  { routeName: "insights", label: "Insights", icon: "bar-chart-2" },
 ];
 
 export default function TabsLayout(): ReactNode {

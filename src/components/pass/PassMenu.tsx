@@ -49,6 +49,16 @@ export function PassMenu({ ledger }: Props): ReactNode {
               onPress: () => router.navigate(`/pass/${id}/holds`),
             },
             {
+              icon: "printer",
+              label: "Statement",
+              onPress: () => router.navigate(`/pass/${id}/statement`),
+            },
+            isCountPass && {
+              icon: "percent",
+              label: "Refund estimate",
+              onPress: () => router.navigate(`/pass/${id}/refund`),
+            },
+            {
               icon: "refresh-cw",
               label: "Renew",
               onPress: () => router.navigate(`/pass/${id}/renew`),

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { BalancePanel } from "@/components/balance/BalancePanel";
 import { BalanceSheet } from "@/components/balance/BalanceSheet";
+import { BalanceChartCard } from "@/components/charts/BalanceChartCard";
 import { RemindersOffBanner } from "@/components/reminders/RemindersOffBanner";
 import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
@@ -34,6 +35,7 @@ export function PassOverview({ ledger, now }: LedgerProps): ReactNode {
       {forecast?.unusedCount === 0 && (
         <Notice tone="good" title="On track" message="to use this pass before it expires." />
       )}
+      {balance && <BalanceChartCard ledger={ledger} now={now} />}
       {validity.expiryDate !== pass.expiryDate && (
         <Notice
           message={`Expiry moved from ${formatDate(pass.expiryDate, today)} to ${formatDate(validity.expiryDate, today)} for days on hold.`}
