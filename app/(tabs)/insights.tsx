@@ -50,7 +50,7 @@ export default function InsightsRoute(): ReactNode {
         )}
         getKey={({ pass }) => pass.id}
         renderItem={(ledger) => <VisitCostRow ledger={ledger} now={now} />}
-        initialItemCount={2}
+        initialItemCount={1}
         header={header}
         empty={empty}
       />

@@ -1,5 +1,3 @@
-import sortedLastIndex from "lodash/sortedLastIndex";
-
 import type { PassLedger } from "@/types/appData";
 import type { Pass } from "@/types/pass";
 import type { CalendarDate, Weekday } from "@/types/primitives";
@@ -73,20 +71,21 @@ export function computeAttendance(
   firstWeekday: Weekday,
 ): Attendance {
   const firstOffset = 1 - INTERVAL_COUNTS[unit];
-  const startDates = Array.from({ length: INTERVAL_COUNTS[unit] }, (_, index) =>
-    getIntervalStart(unit, firstOffset + index, today, firstWeekday),
-  );
-  const intervals = startDates.map((startDate) => ({ startDate, visitCount: 0 }));
+  const startDate = getIntervalStart(unit, firstOffset, today, firstWeekday);
+  const intervals = Array.from({ length: INTERVAL_COUNTS[unit] }, (_, index) => ({
+    startDate: getIntervalStart(unit, firstOffset + index, today, firstWeekday),
+    visitCount: 0,
+  }));
   let visitCount = 0;
   let lateCancellationCount = 0;
   let noShowCount = 0;
 
   for (const { pass, sessions } of ledgers) {
     for (const session of sessions) {
-      const interval = intervals[sortedLastIndex(startDates, session.date) - 1];
-      if (!interval) continue;
+      if (session.date < startDate) continue;
       if (session.state === "attended") {
-        interval.visitCount += 1;
+        const interval = intervals.findLast((candidate) => candidate.startDate <= session.date);
+        if (interval) interval.visitCount += 1;
         visitCount += 1;
       }
       if (session.state === "noShow") noShowCount += 1;
@@ -95,7 +94,7 @@ export function computeAttendance(
   }
 
   return {
-    startDate: getIntervalStart(unit, firstOffset, today, firstWeekday),
+    startDate,
     intervals,
     visitCount,
     lateCancellationCount,
