@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { BalancePanel } from "@/components/balance/BalancePanel";
 import { BalanceSheet } from "@/components/balance/BalanceSheet";
 import { BalanceChartCard } from "@/components/charts/BalanceChartCard";
+import { DeadlineBanner } from "@/components/reminders/DeadlineBanner";
 import { RemindersOffBanner } from "@/components/reminders/RemindersOffBanner";
 import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
@@ -41,6 +42,7 @@ export function PassOverview({ ledger, now }: LedgerProps): ReactNode {
           message={`Expiry moved from ${formatDate(pass.expiryDate, today)} to ${formatDate(validity.expiryDate, today)} for days on hold.`}
         />
       )}
+      <DeadlineBanner ledgers={[ledger]} />
       <RemindersOffBanner />
       {pass.notes ? <Notice title="Notes:" message={pass.notes} /> : null}
       {isBalanceSheetOpen && (
