@@ -36,7 +36,6 @@ export function PassOverview({ ledger, now }: LedgerProps): ReactNode {
       {forecast?.unusedCount === 0 && (
         <Notice tone="good" title="On track" message="to use this pass before it expires." />
       )}
-      {balance && <BalanceChartCard ledger={ledger} now={now} />}
       {validity.expiryDate !== pass.expiryDate && (
         <Notice
           message={`Expiry moved from ${formatDate(pass.expiryDate, today)} to ${formatDate(validity.expiryDate, today)} for days on hold.`}
@@ -45,6 +44,7 @@ export function PassOverview({ ledger, now }: LedgerProps): ReactNode {
       <DeadlineBanner ledgers={[ledger]} />
       <RemindersOffBanner />
       {pass.notes ? <Notice title="Notes:" message={pass.notes} /> : null}
+      {balance && <BalanceChartCard ledger={ledger} now={now} />}
       {isBalanceSheetOpen && (
         <BalanceSheet ledger={ledger} now={now} onClose={() => setIsBalanceSheetOpen(false)} />
       )}
