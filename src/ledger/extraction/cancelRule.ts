@@ -31,14 +31,15 @@ const CLOCK_FORMATS = [
 ];
 const UNTIL_PREVIOUS_DAY = compose`(?:by|until|than) the ${PREVIOUS_DAY}|${PREVIOUS_DAY}까지`;
 
-const CANCELLATION = /cancel|resched|rearrang|postpon|취소|캔슬|변경/;
+const CANCELLATION = /cancel|call(?:ed)? off|resched|rearrang|postpon|취소|캔슬|변경/;
 const NOTICE = matchAny(
-  /notice|notif|absen|\b(?:tell|call|text|inform|contact|email|advise|know)\b|\b(?:move|change)/,
-  /can(?:no|')t (?:attend|make|come)|연기|연락|통보|알려|불참|결석|차감/,
+  /notice|notif|absen|\b(?:tell|call|text|inform|contact|email|message|advise|know)\b|\b(?:move|change)/,
+  /can(?:no|')t (?:attend|make|come)|연기|연락|통보|알[려리린]|미[루룰뤄]|불참|결석|차감/,
 );
-const CONSEQUENCE = /credit|forfeit|deduct|charged|\blos[et]\b|make-?up|보강|소진|소멸/;
+const CONSEQUENCE =
+  /credit|forfeit|deduct|charged|count(?:s|ed)? as|\blos[et]\b|make-?up|보강|소진|소멸/;
 const OTHER_DEADLINE =
-  /\bbook|reserv|arriv|\bopen|remind|\beat|\bpay\b|예약|입장|도착|운영|식사|납부/;
+  /\bbook|reserv|arriv|\bopen|remind|\beat|\bpay\b|refund|환불|예약|입장|도착|운영|식사|납부/;
 const OTHER_POLICY = matchAny(
   /wait(?:ing)?[- ]?list|freez|terminat|renew|cooling| of (?:signing|purchase)/,
   /cancel\w* (?:of )?(?:this|the|your) (?:agreement|contract|membership)/,
@@ -48,7 +49,11 @@ const OTHER_POLICY = matchAny(
 const FREE_OF_CHARGE = /\bfree\b|without|no (?:charge|penalty|fee|cost)|무료|차감없|차감되지/;
 const CLAUSE_BREAK = /[,;\t]| and | but |하며|이며|하고|되며|\//;
 
-function parseTime(text: string): ClockTime {
+const SCORES = { freeOfCharge: 4, sameClause: 3, sameSentence: 2, implied: 1, unrelated: 0 };
+
+/** Returns `undefined` for "9시", which can be in the morning or in the evening. */
+function parseTime(text: string): ClockTime | undefined {
+  if (/^(?:[1-9]|1[01])시/.test(text)) return undefined;
   if (/midnight|자정|밤12시|24[시:]/.test(text)) return END_OF_DAY;
   const [hourText = "12", minuteText = text.endsWith("반") ? "30" : "0"] = text.match(/\d+/g) ?? [];
   let hour = Number(hourText);
@@ -64,7 +69,7 @@ function getDayCount({ days = "", sameDay }: Mention["groups"]): number {
 
 function toClockRule(groups: Mention["groups"]): CancelRule | undefined {
   const time = groups.time ? parseTime(groups.time) : END_OF_DAY;
-  return isInputTime(time)
+  return time !== undefined && isInputTime(time)
     ? { type: "clockTime", daysBefore: getDayCount(groups), time }
     : undefined;
 }
@@ -77,13 +82,15 @@ function toHoursRule(groups: Mention["groups"]): CancelRule | undefined {
 /** Scores a deadline by how close to it the contract speaks of cancelling. */
 function scoreMention({ before, after, sentence, previousSentence }: Mention): number {
   const clause = `${before.split(CLAUSE_BREAK).at(-1)} ${after.split(CLAUSE_BREAK)[0]}`;
-  if (OTHER_POLICY.test(clause)) return 0;
-  if (CANCELLATION.test(clause)) return FREE_OF_CHARGE.test(clause) ? 4 : 3;
+  if (OTHER_POLICY.test(clause)) return SCORES.unrelated;
+  if (CANCELLATION.test(clause))
+    return FREE_OF_CHARGE.test(clause) ? SCORES.freeOfCharge : SCORES.sameClause;
   if (OTHER_POLICY.test(sentence) || (OTHER_DEADLINE.test(clause) && !NOTICE.test(clause)))
-    return 0;
+    return SCORES.unrelated;
   if (CANCELLATION.test(sentence) || NOTICE.test(sentence))
-    return FREE_OF_CHARGE.test(clause) ? 4 : 2;
-  return CANCELLATION.test(previousSentence) || CONSEQUENCE.test(sentence) ? 1 : 0;
+    return FREE_OF_CHARGE.test(clause) ? SCORES.freeOfCharge : SCORES.sameSentence;
+  if (CANCELLATION.test(previousSentence) || CONSEQUENCE.test(sentence)) return SCORES.implied;
+  return SCORES.unrelated;
 }
 
 export function extractCancelRule(document: ContractDocument): Finding<CancelRule> | undefined {

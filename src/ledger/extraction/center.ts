@@ -46,7 +46,8 @@ function listLabelledPhrases({ cells, sourceLine }: Line): Candidate<string>[] {
 }
 
 function listSegments({ cells, sourceLine }: Line, lineIndex: number): Candidate<string>[] {
-  const letterheadScore = BODY_TEXT.test(cells[0] ?? "") ? undefined : LETTERHEAD_SCORES[lineIndex];
+  const isBody = BODY_TEXT.test(cells[0] ?? "") || (lineIndex > 0 && cells.length > 1);
+  const letterheadScore = isBody ? undefined : LETTERHEAD_SCORES[lineIndex];
   return cells
     .flatMap((cell) => cell.split(SEGMENT_BREAK))
     .map((value) => ({ value, sourceLine, score: letterheadScore ?? SCORES.segment }));

@@ -49,7 +49,7 @@ export function hasVenueWord(name: string): boolean {
 /** Returns the business name in `phrase`, or `undefined` if it has only generic words. */
 export function parseCenterName(phrase: string): string | undefined {
   const name = removeTitle(phrase)
-    .replace(/^[^\w가-힣]+|[^\w가-힣À-ÿ]+$/g, "")
+    .replace(/^[^\w가-힣]+|(?<!\b(?:Co|Inc|Ltd)(?=\.))[^\w가-힣À-ÿ]+$/g, "")
     // 빛 (light) is common in names, and is recognized as 빚 (debt), which is not.
     .replace(/빚/g, "빛");
   const distinctivePart = removeMatches(name.toLowerCase(), GENERIC_WORD);

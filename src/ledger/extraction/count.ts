@@ -28,13 +28,14 @@ const COUNT_FORMATS = [
   compose`(?<=${BUNDLE} of )${COUNT}(?![- ]?${MEASURE})`,
   compose`(?<=${UNIT}(?: \([^)]*\))?\s[x×] ?)${COUNT}`,
   compose`${COUNT}(?:\+\d+)?[\s)]*${KOREAN_UNIT}`,
-  compose`(?<=${COUNT_LABEL}[:\s]{0,3})${COUNT}(?=[\t\n]| ?[(+x×])`,
+  compose`(?<=${COUNT_LABEL}[:\s]{0,3})${COUNT}(?=[\t\n]| ?[(+x×]| of \d+[- ]?${MEASURE})`,
 ];
 
 const FREQUENCY_BEFORE = /(?:주|연|연간|매월|(?<![\d개])월|(?<!\d)1?일|하루|주일|달)에?[\s:(]*$/;
 const FREQUENCY_AFTER = /^ ?(?:(?:per|a|each|every|\/) ?(?:calendar )?(?:day|w|mo)|weekly|monthly)/;
 const PARTIAL_BEFORE = matchAny(
   /\b(?:up to|than|after|first|last|every|miss\w*|max\w*|minimum|least|limit\w*)(?: of| to)? $/,
+  /\b(?:level|stage|grade|year|term|room|studio|lane|ages?|page) $/,
   /(?:used|remaining|left|taken|completed|attended)[:\s]+$/,
   /(?:최대|잔여|남은|사용한?|진행한)(?:횟수)?[:\s]*$/,
 );
@@ -53,7 +54,7 @@ const BONUS_FORMATS = [
   compose`${COUNT}(?:회| ${UNIT} )${BONUS_WORD}`,
   compose`(?<=(?:\d|회|${UNIT}) ?\(?\+ ?)${COUNT}(?=회| ${UNIT})`,
 ];
-const BONUS_NOT_ADDED = /\bif\b|\bwhen\b|refer|includ|포함|소개|추천|재등록|작성시/;
+const BONUS_NOT_ADDED = /\bif\b|\bwhen\b|refer|includ|of which|포함|소개|추천|재등록|작성시/;
 
 /** A smaller count with no label is usually a limit, such as the number of freezes. */
 const MIN_UNLABELLED_COUNT = 4;
@@ -98,7 +99,10 @@ export function extractCount(document: ContractDocument): Finding<number> | unde
   if (!count || !bonus) return count;
 
   const bonusCount = Number(bonus.groups.count);
-  const hasBonus = candidates.some(({ value }) => value + bonusCount === count.value);
+  const nearbyNumbers = (bonus.sentence.match(/\d+/g) ?? []).map(Number);
+  const hasBonus = [...candidates.map(({ value }) => value), ...nearbyNumbers].some(
+    (value) => value !== bonusCount && value + bonusCount === count.value,
+  );
   if (hasBonus || count.value + bonusCount > MAX_COUNT) return count;
   return {
     value: count.value + bonusCount,

@@ -7,17 +7,18 @@ import { compose, findLastLabel, matchAny, removeMatches } from "./patterns";
 
 const WEEKDAY =
   /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b|\(.{1,3}\)|.요일/;
+/** "to" is sometimes recognized as "10". */
 const RANGE_CONNECTOR =
-  /^[\s.,]*(?:[~-]+|to|until|till|through|thru|and|(?:up )?to and including|부터~?|에서)[\s,]*(?:the )?$/;
+  /^[\s.,]*(?:[~-]+|to|10|until|till|through|thru|and|(?:up )?to and including|부터~?|에서)[\s,]*(?:the )?$/;
 
 const LABELS = {
   start: matchAny(
-    /\b(?:start|begin|commenc|effect|activ(?:e|at)|from\b|on or after|first (?:day|class|lesson|session))/,
+    /\b(?:start|begin|commenc|effect|activ(?:e|at)|from\b|on or after|opens|first (?:day|class|lesson|session))/,
     /시작|개시|개강|첫수업/,
   ),
   expiry: matchAny(
     /\b(?:expir|exp\b|end(?:s|ing)?\b|until|till\b|thr(?:ough|u)\b|finish|runs? out)/,
-    /\b(?:laps|conclud|terminat|ceas|completion|later than|on or before|(?:void|valid|forfeited) after)/,
+    /\b(?:closes|laps|conclud|terminat|ceas|completion|later than|on or before|(?:void|valid|forfeited) after)/,
     /(?:valid|good) (?:up )?to\b|(?:^|\t)to\b|(?:last|final) (?:valid )?(?:day|date|class|lesson|session)/,
     /\b(?:used?|completed?|taken?|redeem(?:ed)?)\b(?: [a-z]+){0,4}[ -](?:by|before|than)\b/,
     /만료|종료|만기|종강|마감|(?:유효|사용|이용|소진)기한|마지막수업/,
@@ -35,9 +36,12 @@ export type DateRole = keyof typeof LABELS;
 /** Subjects with dates of their own, which also start and end. */
 const OTHER_SUBJECT = matchAny(
   /\b(?:offer|promotion|quote|freeze|frozen|closed|closure|holiday|break|half[- ]term|debit)\b/,
-  /no (?:class|lesson)|instal+ment|휴관|휴강|휴회|정지|이벤트기간|행사|잔금/,
+  /no (?:class|lesson)|instal+ment|(?:registration|booking)s? (?:open|close)|휴관|휴강|휴회|정지|이벤트기간|행사|잔금/,
 );
-const KOREAN_SUFFIX = compose`^\.?${WEEKDAY}?(?:(?<start>부터|에?(?:시작|개강|개시))|(?<expiry>까지|이?(?:지나|경과)|이후[^\d]*소멸|에?(?:만료|종료|끝|소멸)))(?!일)`;
+/** Followed by 일, 날짜 or a value, these words are the label of the next date. */
+const START_VERB = /에?(?:시작|개강|개시)(?![일날:\t\d])/;
+const END_VERB = /에?(?:만료|종료|끝|소멸)(?![일날:\t\d])/;
+const KOREAN_SUFFIX = compose`^\.?${WEEKDAY}?(?:(?<start>부터|${START_VERB})|(?<expiry>까지|이?(?:지나|경과)|이후[^\d]*소멸|${END_VERB}))`;
 const PAYMENT_DEADLINE = /^[^\t\d]{0,12}(?:납부|입금|결제)(?:해|하|바)/;
 const DOCUMENT_YEAR = /(?<![\d,$€£#-])20[2-9]\d(?![\d,]\d)/;
 
@@ -66,6 +70,8 @@ function classifyDate(mention: DateMention): Pick<DateCandidate, "role" | "score
   // One end of a range whose other end is missing or unreadable.
   if (/^[\s.]*~/.test(mention.after)) return { role: "start", score: SCORES.implied };
   if (/~\s?$/.test(mention.label)) return { role: "expiry", score: SCORES.implied };
+  if (label === "term" && /^[.\s]*$/.test(mention.after) && !/\d/.test(mention.before))
+    return { role: "expiry", score: SCORES.implied };
   // A date without a label is the date of the document.
   return label
     ? { role: label, score: SCORES.labelled }

@@ -1,5 +1,5 @@
 import { normalizeSpelling, splitCells } from "./normalize";
-import { listMatches } from "./patterns";
+import { compose, listMatches } from "./patterns";
 
 /** A line at least this wide, in Latin characters, may have been wrapped. */
 const MIN_WRAPPED_WIDTH = 50;
@@ -10,6 +10,9 @@ const MIN_KOREAN_SHARE = 0.1;
 
 const HANGUL = /[가-힣]/;
 const ITEM_START = /^(?:\d{1,2}[.)] ?\D|[-•·*※■▶]|제 ?\d+ ?조|[^:\d]{2,24}:)/;
+const CALENDAR_WORD =
+  /(?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]*/;
+const VALUE_START = compose`^(?:[A-Z]{3} |총)?[^\w가-힣]*(?:${CALENDAR_WORD}[.,]? ){0,2}\d`;
 const CHECKED_BOX = /[☑☒■✓✔]|\[ ?[xv] ?\]/i;
 const UNCHECKED_OPTION = /(?:[☐□]|\[ *\])[^☐□☑☒■✓✔[\n]*/g;
 
@@ -52,7 +55,7 @@ function isHeaderRow(cells: string[]): boolean {
 /** Returns the column headers of `rows[rowIndex]`, or `[]`. A form label above a value is one too. */
 function findHeaders(rows: string[][], rowIndex: number): string[] {
   const cells = rows[rowIndex] ?? [];
-  const startsWithValue = /^\W*(?:[A-Za-z]{3,9},? ){0,2}\d/.test(cells[0] ?? "");
+  const startsWithValue = VALUE_START.test(cells[0] ?? "");
   // Two columns are a label and its value, unless the first cell is a value itself.
   if (isHeaderRow(cells) || (cells.length <= 2 && !startsWithValue)) return [];
   const previous = rows[rowIndex - 1] ?? [];
@@ -100,6 +103,14 @@ export function parseDocument(recognizedText: string): ContractDocument {
   return { lines, text, isKorean };
 }
 
+/** Returns the printed lines that the range from `start` to `end` of the text covers. */
+function getSourceLine(lines: Line[], start: number, end: number): string {
+  return lines
+    .filter((line, index) => line.start < end && (lines[index + 1]?.start ?? Infinity) > start)
+    .map((line) => line.sourceLine)
+    .join(" ");
+}
+
 export function findMentions({ text, lines }: ContractDocument, pattern: RegExp): Mention[] {
   let previousEnd = 0;
   return listMatches(text, pattern).map((match) => {
@@ -120,7 +131,7 @@ export function findMentions({ text, lines }: ContractDocument, pattern: RegExp)
       after,
       sentence: before + match[0] + after,
       previousSentence,
-      sourceLine: lines.findLast((line) => line.start <= start)?.sourceLine ?? "",
+      sourceLine: getSourceLine(lines, start, end),
     };
   });
 }

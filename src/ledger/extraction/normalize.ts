@@ -17,6 +17,8 @@ const LAYOUT_REPLACEMENTS: Replacement[] = [
   [/[∼〜]/g, "~"],
   [/[‘’`]/g, "'"],
   [/[“”]/g, '"'],
+  // No word is this long, and some patterns take quadratic time on one that is.
+  [/[A-Za-z]{40,}/g, ""],
   // The blanks of a printed form.
   [/ ?_+ ?/g, " "],
   // Table rules, dot leaders and wide gaps separate cells.
@@ -32,13 +34,17 @@ const CELL_CONTENT = /[\d가-힣~$€£₩]|[a-z].*[a-z]/i;
 
 const SPELLING_REPLACEMENTS: Replacement[] = [
   // Letters that were recognized in place of digits.
-  [/(?<=\d[,./-]?[Oo]*)[Oo](?![A-NP-Za-np-z])|\bO(?=\d)/g, "0"],
+  [/(?<=\d[,./-]?[Oo]{0,6})[Oo](?![A-NP-Za-np-z])|\bO(?=\d)/g, "0"],
   [/\b[lI](?=\d|,\d{3})|(?<=\d)[lI]\b/g, "1"],
   // "10회" in a serif font is recognized as "108]".
-  [/(?<=(?:^|[\s가-힣])\d{1,2})[238]\]/g, "회"],
+  [/(?<=(?:^|[\s가-힣])\d{1,2})[238%]\]/g, "회"],
   // 월 between a year and a day is recognized as a digit or a Latin letter.
   [/(?<=년 ?(?:1[0-2]|0?[1-9]))[28%&A-Za-z](?= \d{1,2}일)/g, "월"],
-  // Stray spaces around a thousands separator.
+  // 원 after a round amount is recognized as a digit or a symbol.
+  [/(?<=[가-힣][:\s]+[\d,]+,000)[28&%][!\]]?(?=\s|$)/g, "원"],
+  // Stray spaces inside a number.
+  [/(?<=(?:^|[\s가-힣])[1-9]) (?=\d ?(?:회|시간|일(?!\d)))/g, ""],
+  [/(?<=[$£€₩]\d{1,3}) (?=\d{3}\b)/g, ","],
   [/(?<=\d) ?, ?(?=\d{3}(?!\d))/g, ","],
   // Periods that do not end a sentence.
   [/(?<![a-z])([ap])\. ?m\b(?:\.(?! [A-Z]))?/g, "$1m"],

@@ -63,7 +63,7 @@ const UNRELATED_AFTER = matchAny(
 );
 const UNRELATED_BEFORE = /(?:^|\s)-$|[x×] $|(?<![\d개])월$/;
 const TOTAL_AFTER = /^ (?:in (?:total|all)|altogether|total\b(?![:\s]+\W?\d))/;
-const POLICY = /refund|cancel|penalty|환불|취소|해지/;
+const POLICY = /refund|cancel|penalty|liab|damage|환불|취소|해지/;
 
 function getRole({ label, after, sentence }: MoneyMention): keyof typeof SCORES {
   if (UNRELATED_AFTER.test(after) || UNRELATED_BEFORE.test(label)) return "unrelated";

@@ -2,8 +2,9 @@ import type { CalendarDate } from "@/types/primitives";
 import { getDayDifference } from "@/utils/calendar";
 import { isInputDate } from "@/utils/inputSchemas";
 
+import { scoreDateOrder } from "./dateOrder";
 import { type DateRole, listDateCandidates } from "./dateRoles";
-import { type DateOrder, findDates } from "./dates";
+import type { DateOrder } from "./dates";
 import type { ContractDocument } from "./document";
 import { extractDuration, getDurationEnd } from "./duration";
 import { type ContractFindings, type DateReadings, type Finding, selectBest } from "./findings";
@@ -18,6 +19,7 @@ const STARTS_AT_SIGNING = matchAny(
   /(?:from|after|of|on) (?:the )?(?:(?:date|day) of )?(?:purchase|signing|issue|payment|sale|today)/,
   /from the date (?:of this|above|below)|(?:결제|등록|계약|구매|구입|발급)일?(?:로?부터|기준|후)/,
 );
+const REFUND_WINDOW = /refund|cancel|환불|철회/;
 const STARTS_AT_FIRST_VISIT =
   /(?:from|after|on|with) (?:the |your )?(?:date of )?(?:the |your )?first|첫(?:수업|이용|방문)일?로?부터/;
 
@@ -28,30 +30,19 @@ interface Term {
   support: number;
 }
 
-/** Counts the dates that rule `order` out: 25/03 for month-first, and any 05.03.2027. */
-function countContradictions(document: ContractDocument, order: DateOrder): number {
-  return findDates(document, order).reduce((count, { month = 0, groups }) => {
-    if (month > 12) return count + 1;
-    const isDotted = /^\d\d?\.\d\d?\.\d{4}$/.test(groups.date ?? "");
-    return isDotted && order === "monthFirst" ? count + 0.1 : count;
-  }, 0);
-}
-
 function readTerm(document: ContractDocument, order: DateOrder): Term {
   const candidates = listDateCandidates(document, order);
   const selectDate = (role: DateRole): Finding<CalendarDate> | undefined =>
     selectBest(candidates.filter((candidate) => candidate.role === role));
   const duration = extractDuration(document);
-  const support = -countContradictions(document, order);
+  const support = scoreDateOrder(document, order);
 
   function inferStart(): Finding<CalendarDate> | undefined {
     const hasStart = candidates.some(({ role }) => role === "start");
     if (hasStart || STARTS_AT_FIRST_VISIT.test(document.text)) return undefined;
     const startsAtSigning = document.text
       .split("\n")
-      .some(
-        (sentence) => STARTS_AT_SIGNING.test(sentence) && !/refund|cancel|환불|철회/.test(sentence),
-      );
+      .some((sentence) => STARTS_AT_SIGNING.test(sentence) && !REFUND_WINDOW.test(sentence));
     return selectDate("purchase") ?? (startsAtSigning ? selectDate("signing") : undefined);
   }
 
