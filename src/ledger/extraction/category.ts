@@ -30,7 +30,7 @@ const KEYWORDS: { category: Category; pattern: RegExp; weight: number }[] = [
   { category: "other", pattern: /\bgym\b|(?:athletic|health|fitness) club|헬스/, weight: 1 },
 ];
 /** An extra that comes with the pass says nothing about its category. */
-const EXTRA = /not included|separately|complimentary|\d free |extra charge|별도/;
+const EXTRA = /not included|separately|complimentary|\d free |extra charge|별도|사은품|\d회무료/;
 
 export function extractCategory(document: ContractDocument): Finding<Category> | undefined {
   return selectBest(

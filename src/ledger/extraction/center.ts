@@ -65,7 +65,8 @@ function listPrintedPhrases(lines: Line[], formats: RegExp[], score: number): Ca
   });
 }
 
-export function extractCenter({ lines, text }: ContractDocument): Finding<string> | undefined {
+export function extractCenter({ lines }: ContractDocument): Finding<string> | undefined {
+  const text = normalizeSpelling(lines.map((line) => line.sourceLine).join(" "));
   const paragraphStarts = lines.filter(
     (line, index) => WORD.test(line.sourceLine) && !lines[index - 1]?.isWrapped,
   );

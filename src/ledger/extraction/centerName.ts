@@ -7,7 +7,7 @@ export const KOREAN_VENUE =
 
 // These three are matched against lowercase text.
 const VENUE = matchAny(
-  /\b(?:studios?|fitness|gym|club|cent(?:er|re)|academy|school|institute|pilates|yoga|barre)\b/,
+  /\b(?:studios?|fitness|gym|club|cent(?:er|re)|academy|school|institute|clinic|dojo|pilates|yoga|barre)\b/,
   /\b(?:aquatics?|athletics?|tutoring|tutors|strength|performance|wellness|crossfit|lab|co|llc|ltd|inc)\b/,
   compose`(?:${KOREAN_VENUE}|[가-힣]{2}점)(?![가-힣])`,
 );
@@ -29,6 +29,8 @@ const NAME_SHAPE = /^[A-Z가-힣\d][A-Za-zÀ-ÿ가-힣\d&+'. -]+$/;
 const NOT_A_NAME = matchAny(
   // An address, a quantity or a clause number.
   /\d{3}|\d ?(?:회|개월)|^\d+[. -]|^제 ?\d/,
+  // Hangul that was recognized as Latin capitals, such as "OF 스포츠클럽".
+  /^(?=.*[가-힣]).*\b(?!PT\b|GYM\b)[A-Z]{1,3}\b/,
   // A sentence.
   /^(?:Dear|Hi|Hello|Thanks?|Welcome)\b| (?!and|the|for)[a-z]{3}|[다요]\.?$/,
 );

@@ -13,7 +13,7 @@ const RANGE_CONNECTOR =
 
 const LABELS = {
   start: matchAny(
-    /\b(?:start|begin|commenc|effect|activ(?:e|at)|from\b|on or after|opens|first (?:day|class|lesson|session))/,
+    /\b(?:start|begin|commenc|effect|activ(?:e|at)|from\b|on or after|opens|first (?:day|class|lesson|session|visit|appointment|may))/,
     /시작|개시|개강|첫수업/,
   ),
   expiry: matchAny(

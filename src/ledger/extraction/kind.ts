@@ -6,7 +6,7 @@ import { type Candidate, type Finding, selectBest } from "./findings";
 import { matchAny } from "./patterns";
 
 const UNLIMITED =
-  /unlimited|as often as|no limit on|무제한|자유이용|자유수영|기간[권제]|횟수제한없/;
+  /unlimited|as (?:often|many)|any number of|no limit on|무제한|자유이용|자유수영|기간[권제]|횟수제한없/;
 const MEMBERSHIP = matchAny(
   /(?:\d[- ](?:month|year|day)|annual|monthly|quarterly|season|gym)(?: [a-z-]+){0,2} (?:membership|pass)/,
   /membership.{0,30}(?:\d[- ](?:month|year)|annual)/,

@@ -11,8 +11,13 @@ export function compose(template: TemplateStringsArray, ...parts: RegExp[]): Reg
   return new RegExp(String.raw(template, ...parts.map(({ source }) => `(?:${source})`)));
 }
 
+/** Avoids `matchAll`, which copies `pattern`: not every Hermes version copies its group names. */
 export function listMatches(text: string, pattern: RegExp): RegExpExecArray[] {
-  return [...text.matchAll(new RegExp(pattern, "g"))];
+  const globalPattern = new RegExp(pattern.source, "g");
+  const matches: RegExpExecArray[] = [];
+  for (let match = globalPattern.exec(text); match?.[0]; match = globalPattern.exec(text))
+    matches.push(match);
+  return matches;
 }
 
 export function removeMatches(text: string, pattern: RegExp): string {
