@@ -29,8 +29,8 @@ const NAME_SHAPE = /^[A-Z가-힣\d][A-Za-zÀ-ÿ가-힣\d&+'. -]+$/;
 const NOT_A_NAME = matchAny(
   // An address, a quantity or a clause number.
   /\d{3}|\d ?(?:회|개월)|^\d+[. -]|^제 ?\d/,
-  // Hangul that was recognized as Latin capitals, such as "OF 스포츠클럽".
-  /^(?=.*[가-힣]).*\b(?!PT\b|GYM\b)[A-Z]{1,3}\b/,
+  // Hangul that was recognized as Latin capitals or digits, such as "OF 스포츠클럽".
+  /^(?=.*[가-힣]).*\b(?!PT\b|GYM\b)[A-Z\d]{1,3}\b(?!호점)/,
   // A sentence.
   /^(?:Dear|Hi|Hello|Thanks?|Welcome)\b| (?!and|the|for)[a-z]{3}|[다요]\.?$/,
 );
