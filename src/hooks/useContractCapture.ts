@@ -69,6 +69,7 @@ export function useContractCapture(
     cameraAccess,
     rejectedFiles,
     async openCamera(mode) {
+      setRejectedFiles([]);
       const access = await camera.requestAccess();
       setCameraAccess(access);
       if (access === "granted") setCameraMode(mode);

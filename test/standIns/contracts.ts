@@ -1,3 +1,5 @@
+import { JPEG_BYTES } from "@test/contractBuilders";
+
 import type { RecognitionFailure } from "@/types/contractFile";
 import {
   type CameraAccess,
@@ -7,8 +9,6 @@ import {
   type RecognitionOptions,
   type TextRecognizer,
 } from "@/types/services/contracts";
-
-const JPEG_SIGNATURE = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
 
 const CONTRACT_TEXT = `Linden Studio
 Pilates Class Pack Agreement
@@ -74,8 +74,8 @@ class RecordingCamera implements CameraService {
     return {
       name: "photo.jpg",
       uri,
-      sizeBytes: JPEG_SIGNATURE.length,
-      readBytes: async () => JPEG_SIGNATURE,
+      sizeBytes: JPEG_BYTES.length,
+      readBytes: async () => JPEG_BYTES,
       release: () => {
         this.temporaryPhotoCount -= 1;
       },

@@ -68,7 +68,7 @@ export function CameraModal({ mode, onClose }: Props): ReactNode {
       footer={
         <>
           {isScan && <ScannedPages photos={photos} />}
-          <View className="flex-row items-center justify-center gap-3">
+          <View className="flex-row items-center justify-center gap-[8px]">
             {isScan && (
               <Button
                 isCompact

@@ -15,21 +15,23 @@ import { RecognitionStatus } from "./RecognitionStatus";
 import { RecognizedText } from "./RecognizedText";
 import { SearchBar } from "./SearchBar";
 
-/** Keeps the start of the clause visible above the current match. */
-const MATCH_SCROLL_MARGIN = 96;
+/** The share of the visible height left above the current match, for the start of its clause. */
+const MATCH_MARGIN_RATIO = 0.25;
 
 export function ContractScreen({ ledger: { pass, contractFiles } }: LedgerProps): ReactNode {
   const files = useMemo(() => sortContractFiles(contractFiles), [contractFiles]);
   const search = useContractSearch(files);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const visibleHeight = useRef(0);
   const hasFiles = files.length > 0;
 
   const revealMatch = useCallback((cell: View, heightRatio: number) => {
     if (!contentRef.current) return;
+    const margin = MATCH_MARGIN_RATIO * visibleHeight.current;
     cell.measureLayout(contentRef.current, (_x, y, _width, height) =>
       scrollRef.current?.scrollTo({
-        y: Math.max(0, y + height * heightRatio - MATCH_SCROLL_MARGIN),
+        y: Math.max(0, y + height * heightRatio - margin),
       }),
     );
   }, []);
@@ -44,6 +46,7 @@ export function ContractScreen({ ledger: { pass, contractFiles } }: LedgerProps)
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
+        onLayout={(event) => (visibleHeight.current = event.nativeEvent.layout.height)}
         keyboardShouldPersistTaps="handled"
         // react-native-web would also dismiss on the scroll to a match, in the middle of typing.
         keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}

@@ -23,11 +23,13 @@ export const HighlightedCell = memo(function HighlightedCell({
   onRevealMatch,
 }: Props): ReactNode {
   const viewRef = useRef<View>(null);
+  // Offsets, unlike the match object, stay equal when another file finishes recognition.
+  const { start: matchStart, end: matchEnd } = currentMatch ?? {};
 
   useEffect(() => {
-    if (currentMatch && viewRef.current && currentMatch.start >= cell.start)
-      onRevealMatch(viewRef.current, (currentMatch.start - cell.start) / cell.text.length);
-  }, [cell, currentMatch, onRevealMatch]);
+    if (viewRef.current && matchStart !== undefined && matchStart >= cell.start)
+      onRevealMatch(viewRef.current, (matchStart - cell.start) / cell.text.length);
+  }, [cell, matchStart, matchEnd, onRevealMatch]);
 
   // A match can start in an earlier cell or end in a later one.
   function sliceText(start = cell.start, end = cell.end): string {

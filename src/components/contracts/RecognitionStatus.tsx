@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { Text } from "@/components/ui/Text";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useAppStore } from "@/context/AppContext";
 import { useWrite } from "@/hooks/useWrite";
 import { recognitionStore, retryRecognition } from "@/store/recognitionQueue";
 import { type ContractFile, MAX_RECOGNIZED_PAGES } from "@/types/contractFile";
 
 import { AlertNotice } from "./AlertNotice";
-import { FAILURE_MESSAGES } from "./contractText";
+import { getFailureMessage } from "./contractText";
 
 interface Props {
   file: ContractFile;
@@ -22,24 +21,7 @@ function RecognitionProgress({ file }: Props): ReactNode {
     activeJob?.fileId === file.id ? activeJob.percent : undefined,
   );
   const label = percent === undefined ? "Waiting to be read…" : "Reading the text…";
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent ?? 0}
-      className="gap-2"
-    >
-      <Text variant="caption" color="quiet">
-        {label}
-      </Text>
-      <View className="h-[8px] overflow-hidden rounded-full bg-well">
-        <View className="h-full bg-strong" style={{ width: `${percent ?? 0}%` }} />
-      </View>
-    </View>
-  );
+  return <ProgressBar label={label} percent={percent ?? 0} />;
 }
 
 export function RecognitionStatus({ file }: Props): ReactNode {
@@ -62,11 +44,7 @@ export function RecognitionStatus({ file }: Props): ReactNode {
   return (
     <AlertNotice
       title={isUnsaved ? "Couldn't save the text." : "Couldn't read the text."}
-      message={
-        isUnsaved
-          ? "Free up some storage and try again."
-          : FAILURE_MESSAGES[file.ocrFailure ?? "unexpected"]
-      }
+      message={isUnsaved ? "Free up some storage and try again." : getFailureMessage(file)}
     >
       <Button
         isCompact

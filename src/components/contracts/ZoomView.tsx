@@ -1,12 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 const DOUBLE_TAP_ZOOM = 3;
@@ -23,7 +18,7 @@ export interface ZoomViewProps {
 function clampOffset(offset: number, length: number, scale: number): number {
   "worklet";
   const maxOffset = (length * (scale - 1)) / 2;
-  return clamp(offset, -maxOffset, maxOffset);
+  return Math.max(-maxOffset, Math.min(offset, maxOffset));
 }
 
 /** Magnifies `children` by pinching or double-tapping, and moves them by dragging. */
@@ -47,7 +42,7 @@ export function ZoomView({ zoom, maxZoom, onZoomChange, children }: ZoomViewProp
   const pinch = Gesture.Pinch()
     .withTestId("pinch")
     .onChange(({ scaleChange, focalX, focalY }) => {
-      const nextScale = clamp(scale.get() * scaleChange, 1, maxZoom);
+      const nextScale = Math.max(1, Math.min(scale.get() * scaleChange, maxZoom));
       anchorContent(focalX, focalY, nextScale);
       scale.set(nextScale);
     })

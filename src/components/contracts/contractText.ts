@@ -4,6 +4,7 @@ import type { RejectionReason } from "@/store/contractDrafts";
 import {
   type ContractFile,
   MAX_CONTRACT_MEGABYTES,
+  PDF_MIME,
   type RecognitionFailure,
 } from "@/types/contractFile";
 
@@ -33,4 +34,12 @@ export const FAILURE_MESSAGES: Record<RecognitionFailure, string> = {
 export function getFileTitle(file: ContractFile, files: readonly ContractFile[]): string {
   const photos = files.filter(({ originalName }) => originalName === undefined);
   return file.originalName ?? `Page ${photos.indexOf(file) + 1}`;
+}
+
+export function getFailureMessage({ ocrFailure = "unexpected", mime }: ContractFile): string {
+  const mayBeSideways = ocrFailure === "noText" && mime !== PDF_MIME;
+  return (
+    FAILURE_MESSAGES[ocrFailure] +
+    (mayBeSideways ? " If it is sideways, open it and rotate it." : "")
+  );
 }

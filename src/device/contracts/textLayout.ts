@@ -1,6 +1,8 @@
 import minBy from "lodash/minBy";
+import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
+import takeWhile from "lodash/takeWhile";
 
 /** A run of text, located by the midpoints of its leading and trailing edges. y grows downward. */
 export interface TextBox {
@@ -13,9 +15,9 @@ export interface TextBox {
 }
 
 interface Row {
-  text: string;
-  firstBox: TextBox;
-  lastBox: TextBox;
+  /** Left to right, without `lastCell`. */
+  leadingCells: TextBox[];
+  lastCell: TextBox;
 }
 
 // Distances are multiples of the text height.
@@ -23,6 +25,10 @@ const MAX_ROW_OFFSET = 0.5;
 const MIN_WORD_GAP = 0.15;
 export const MIN_CELL_GAP = 1.3;
 const MIN_PARAGRAPH_PITCH = 2.1;
+/** Wider than the label of a table row. */
+const MIN_COLUMN_WIDTH = 14;
+
+const MIN_COLUMN_ROW_COUNT = 4;
 
 /** Rotates `boxes` so that their mean direction is horizontal. */
 function levelBoxes(boxes: readonly TextBox[]): TextBox[] {
@@ -40,45 +46,84 @@ function levelBoxes(boxes: readonly TextBox[]): TextBox[] {
   }));
 }
 
-function getRowOffset({ lastBox }: Row, box: TextBox): number {
-  return Math.abs(box.startY - lastBox.endY) / Math.max(box.height, lastBox.height);
+function getCells({ leadingCells, lastCell }: Row): TextBox[] {
+  return [...leadingCells, lastCell];
 }
 
-function getBoxSeparator(previous: TextBox, box: TextBox): string {
-  const gap = (box.startX - previous.endX) / Math.max(box.height, previous.height);
-  if (gap >= MIN_CELL_GAP) return "\t";
-  // A PDF's text layer can split one word into several adjoining boxes.
-  return Math.abs(gap) >= MIN_WORD_GAP ? " " : "";
+function getFirstCell({ leadingCells, lastCell }: Row): TextBox {
+  return leadingCells[0] ?? lastCell;
 }
 
-function getRowSeparator(above: TextBox, below: TextBox): string {
-  const pitch = (below.startY - above.startY) / Math.max(above.height, below.height);
-  return pitch >= MIN_PARAGRAPH_PITCH ? "\n\n" : "\n";
+function getRowOffset({ lastCell }: Row, box: TextBox): number {
+  return Math.abs(box.startY - lastCell.endY) / Math.max(box.height, lastCell.height);
+}
+
+function appendBox(row: Row, box: TextBox): void {
+  const { lastCell } = row;
+  const gap = (box.startX - lastCell.endX) / Math.max(box.height, lastCell.height);
+  if (gap >= MIN_CELL_GAP) {
+    row.leadingCells.push(lastCell);
+    row.lastCell = box;
+  } else {
+    // A PDF's text layer can split one word into several adjoining boxes.
+    const text = lastCell.text + (Math.abs(gap) >= MIN_WORD_GAP ? " " : "") + box.text;
+    row.lastCell = { ...lastCell, text, endX: box.endX, endY: box.endY };
+  }
 }
 
 function groupIntoRows(boxes: readonly TextBox[]): Row[] {
   const rows: Row[] = [];
   for (const box of sortBy(boxes, "startX")) {
     const row = minBy(rows, (candidate) => getRowOffset(candidate, box));
-    if (row && getRowOffset(row, box) <= MAX_ROW_OFFSET) {
-      row.text += getBoxSeparator(row.lastBox, box) + box.text;
-      row.lastBox = box;
-    } else {
-      rows.push({ text: box.text, firstBox: box, lastBox: box });
-    }
+    if (row && getRowOffset(row, box) <= MAX_ROW_OFFSET) appendBox(row, box);
+    else rows.push({ leadingCells: [], lastCell: box });
   }
-  return sortBy(rows, (row) => row.firstBox.startY);
+  return sortBy(rows, (row) => getFirstCell(row).startY);
+}
+
+function isTwoColumnProse(row: Row): boolean {
+  const cells = getCells(row);
+  return (
+    cells.length === 2 &&
+    cells.every((cell) => cell.endX - cell.startX >= MIN_COLUMN_WIDTH * cell.height)
+  );
+}
+
+/** Where prose runs in two columns, puts the whole left column before the right one. */
+function separateColumns(rows: Row[]): Row[] {
+  const proseRows = rows.filter(isTwoColumnProse);
+  const rightCell = minBy(proseRows, (row) => row.lastCell.startX)?.lastCell;
+  if (!rightCell || proseRows.length < MIN_COLUMN_ROW_COUNT) return rows;
+
+  const isOnLeft = (cell: TextBox): boolean => cell.startX < rightCell.startX - rightCell.height;
+  const isFullWidth = (row: Row): boolean =>
+    getCells(row).some((cell) => isOnLeft(cell) && cell.endX > rightCell.startX);
+  const startIndex = rows.findIndex(
+    ({ lastCell }) => Math.abs(lastCell.startX - rightCell.startX) < rightCell.height,
+  );
+  const columnRows = takeWhile(rows.slice(startIndex), (row) => !isFullWidth(row));
+  return [
+    ...rows.slice(0, startIndex),
+    ...partition(columnRows.flatMap(getCells), isOnLeft).flatMap(groupIntoRows),
+    ...rows.slice(startIndex + columnRows.length),
+  ];
+}
+
+function getRowSeparator(above: Row, below: Row): string {
+  const [upper, lower] = [getFirstCell(above), getFirstCell(below)];
+  const pitch = (lower.startY - upper.startY) / Math.max(upper.height, lower.height);
+  const isSameTable = above.leadingCells.length > 0 && below.leadingCells.length > 0;
+  return pitch >= MIN_PARAGRAPH_PITCH && !isSameTable ? "\n\n" : "\n";
 }
 
 /** Lays `boxes`, given in any order, out in the text format of `TextRecognizer`. */
 export function joinTextBoxes(boxes: readonly TextBox[]): string {
-  const rows = groupIntoRows(levelBoxes(boxes.filter((box) => box.text.trim() !== "")));
+  const visibleBoxes = boxes.filter((box) => box.text.trim() !== "" && box.height > 0);
+  const rows = separateColumns(groupIntoRows(levelBoxes(visibleBoxes)));
   const lines = rows.map((row, index) => {
     const previous = rows[index - 1];
-    const line = row.text.trim().replace(/ +/g, " ");
-    if (!previous) return line;
-    const isSameTable = previous.text.includes("\t") && line.includes("\t");
-    return (isSameTable ? "\n" : getRowSeparator(previous.firstBox, row.firstBox)) + line;
+    const cellTexts = getCells(row).map((cell) => cell.text.trim().replace(/\s+/g, " "));
+    return (previous ? getRowSeparator(previous, row) : "") + cellTexts.join("\t");
   });
   return lines.join("");
 }

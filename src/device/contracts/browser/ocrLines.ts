@@ -21,7 +21,8 @@ export interface OcrLine {
 const MIN_PAGE_CONFIDENCE = 55;
 /** Applies to a cell of one or two characters, which is how Tesseract reads a speck. */
 const MIN_SHORT_CELL_CONFIDENCE = 60;
-const RULE_PATTERN = /^[|ㅣ_]+$/;
+/** How Tesseract reads the remains of a rule, or the gap between two cells. */
+const RULE_PATTERN = /^[|ㅣ_]+|[|ㅣ_]+$/g;
 
 /** Tesseract splits Korean words into syllables. Only the line's text has the real spaces. */
 function joinSyllables(line: Line): OcrWord[] {
@@ -51,13 +52,15 @@ export function getOcrLines({ blocks }: Page): OcrLine[] {
 
 function joinWordsIntoCells({ top, bottom, words }: OcrLine): OcrWord[] {
   const cells: OcrWord[] = [];
-  for (const word of words.filter(({ text }) => !RULE_PATTERN.test(text))) {
+  for (const word of words) {
+    const text = word.text.replace(RULE_PATTERN, "");
+    if (text === "") continue;
     const cell = cells.at(-1);
     if (cell && word.left - cell.right < MIN_CELL_GAP * (bottom - top)) {
-      cell.text += ` ${word.text}`;
+      cell.text += ` ${text}`;
       cell.right = word.right;
     } else {
-      cells.push({ ...word });
+      cells.push({ ...word, text });
     }
   }
   return cells;

@@ -1,4 +1,4 @@
-import { createImage, getPixel, type GrayImage, samplePixel, WHITE } from "./grayImage";
+import { createImage, type GrayImage, samplePixel, WHITE } from "./grayImage";
 
 /** Shrinks `image` by averaging squares of `blockSize` pixels. */
 export function averageBlocks(image: GrayImage, blockSize: number): GrayImage {

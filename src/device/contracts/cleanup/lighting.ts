@@ -15,9 +15,17 @@ const SENSOR_NOISE = 4;
 /** Limits the amplification of noise on a dark desk. */
 const MIN_PAPER_LEVEL = 80;
 const CONTRAST_GAIN = 1.6;
+const MAX_TEXT_COVERAGE = 0.45;
 
 function getMean({ pixels }: GrayImage): number {
   return pixels.reduce((sum, value) => sum + value, 0) / pixels.length;
+}
+
+/** True for a screenshot in dark mode: it is dark, and nearer to its dark level than its light one. */
+function hasLightText(blocks: GrayImage, darkLevel: GrayImage, lightLevel: GrayImage): boolean {
+  const dark = getMean(darkLevel);
+  const coverage = (getMean(blocks) - dark) / (getMean(lightLevel) - dark);
+  return dark < MIN_PAPER_LEVEL && coverage < MAX_TEXT_COVERAGE;
 }
 
 /** Divides by the local background, so that all text is dark and everything behind it is white. */
@@ -26,8 +34,7 @@ export function flattenLighting(photo: GrayImage): GrayImage {
   const lightLevel = removeDarkStrokes(blocks, STROKE_RADIUS_BLOCKS);
   const darkLevel = removeLightStrokes(blocks, STROKE_RADIUS_BLOCKS);
   const banners = findBanners(blocks, darkLevel);
-  // A screenshot in dark mode lies much nearer to its dark level than to its light level.
-  const isDarkPage = 3 * getMean(blocks) < 2 * getMean(darkLevel) + getMean(lightLevel);
+  const isDarkPage = hasLightText(blocks, darkLevel, lightLevel);
   // Shrinking each background by one block keeps its edges from being drawn as lines.
   const lightBackground = filterMin(lightLevel, 1);
   const darkBackground = filterMax(darkLevel, 1);
