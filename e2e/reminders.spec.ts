@@ -17,6 +17,7 @@ import {
   fastForwardTo,
   listNotificationTitles,
   recordNotifications,
+  waitForCancelledReminders,
   waitForScheduledReminder,
 } from "./support/notifications";
 import { openApp } from "./support/storage";
@@ -54,7 +55,7 @@ test.describe("with the permission granted", () => {
     await getVisible(page, "session-row").filter({ hasText: "3:30" }).click();
     await pressButton(page, "Cancelled");
     await pressButton(page, "Save");
-    await expectText(page, "Needs check");
+    await waitForCancelledReminders(page);
 
     await expectTitlesAt(page, `${TODAY}T15:01Z`, [TITLE]);
   });
@@ -115,6 +116,36 @@ test.describe("with the permission granted", () => {
       await expectTitlesAt(page, "2027-03-15T17:59-04:00", [title]);
       await expectTitlesAt(page, "2027-03-15T18:00-04:00", [title, title]);
     });
+  });
+});
+
+test.describe("in a browser that notifies only through a service worker", () => {
+  test.use({ serviceWorkers: "allow", permissions: ["notifications"] });
+
+  test("a reminder is displayed, and a click opens its session", async ({ page, context }) => {
+    await page.addInitScript(() => {
+      window.Notification = new Proxy(Notification, {
+        construct() {
+          throw new TypeError("Illegal constructor.");
+        },
+      });
+    });
+    await openApp(page, { data: buildData() });
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const [worker] = context.serviceWorkers();
+    const countNotifications = async () => (await self.registration.getNotifications()).length;
+
+    await fastForwardTo(page, `${TODAY}T13:00Z`);
+    await expect.poll(() => worker.evaluate(countNotifications)).toBe(1);
+    await worker.evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      const event = new NotificationEvent("notificationclick", { notification });
+      // A synthetic event may neither extend the worker's lifetime nor focus a window.
+      event.waitUntil = (promise) => promise.catch(() => {});
+      self.dispatchEvent(event);
+    });
+
+    await expect(page).toHaveURL("/session/s1");
   });
 });
 

@@ -31,10 +31,16 @@ export async function fastForwardTo(page: Page, isoTime: string) {
   await page.clock.fastForward(Date.parse(isoTime) - (await page.evaluate(() => Date.now())));
 }
 
+function readStoredText(page: Page) {
+  return page.evaluate(() => Object.values(localStorage).join());
+}
+
 /** Waits until the app has stored the id of a reminder, which follows its scheduling. */
 export async function waitForScheduledReminder(page: Page, localFireTime: string) {
-  const idSuffix = `-${localFireTime.replace(/\D/g, "")}`;
-  await expect
-    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
-    .toContain(idSuffix);
+  await expect.poll(() => readStoredText(page)).toContain(`-${localFireTime.replace(/\D/g, "")}`);
+}
+
+/** Waits until the app has stored a cancelled session with no notification ids. */
+export async function waitForCancelledReminders(page: Page) {
+  await expect.poll(() => readStoredText(page)).toMatch(/"cancelled"[^}]*"notificationIds":\[\]/);
 }

@@ -14,7 +14,7 @@ import { getSessionStart, isUpcoming } from "./sessionStatus";
 import { summarizePass } from "./summary";
 
 /** iOS holds at most 64 pending notifications. */
-export const MAX_SCHEDULED_REMINDERS = 60;
+const MAX_SCHEDULED_REMINDERS = 60;
 export const EXPIRY_OFFSETS_DAYS = [14, 3] as const;
 const EXPIRY_REMINDER_TIME = "10:00";
 
@@ -49,16 +49,23 @@ export function listConfirmedBookings(
   return sortBy(bookings, ({ session }) => getSessionStart(session) + session.id);
 }
 
-/** Lists the start and deadline reminders of `booking`. A deadline before `now` has none. */
+/** Returns the `cancelDeadline` of a confirmed session if it is after `now` and its toggle is on. */
+function getAnnouncedDeadline(session: Session, now: LocalDateTime): LocalDateTime | undefined {
+  const { state, remindDeadline, cancelDeadline } = session;
+  const isAhead = cancelDeadline !== undefined && cancelDeadline > now;
+  return state === "confirmed" && remindDeadline && isAhead ? cancelDeadline : undefined;
+}
+
+/** Lists the start and deadline reminders of `booking`. */
 export function listBookingReminders(
   booking: Booking,
   settings: Settings,
   now: LocalDateTime,
 ): Reminder[] {
   const { session } = booking;
-  const deadline = session.cancelDeadline;
+  const deadline = getAnnouncedDeadline(session, now);
   const reminders: Reminder[] = [];
-  if (session.remindDeadline && deadline !== undefined && deadline > now) {
+  if (deadline !== undefined) {
     const fireAt = shiftMinutes(deadline, -settings.deadlineOffsetMin);
     reminders.push(createReminder(session.id, fireAt, { kind: "deadline", booking, deadline }));
   }
@@ -131,11 +138,11 @@ export function listImminentDeadlines(
   settings: Settings,
   now: LocalDateTime,
 ): Booking[] {
-  const bookings = listConfirmedBookings(ledgers, now).filter((booking) =>
-    listBookingReminders(booking, settings, now).some(
-      (reminder) => reminder.kind === "deadline" && reminder.fireAt <= now,
-    ),
-  );
+  const latestDeadline = shiftMinutes(now, settings.deadlineOffsetMin);
+  const bookings = listBookings(ledgers).filter(({ session }) => {
+    const deadline = getAnnouncedDeadline(session, now);
+    return deadline !== undefined && deadline <= latestDeadline;
+  });
   return sortBy(bookings, ({ session }) => session.cancelDeadline);
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { useReminderPermissionStore } from "@/context/AppContext";
@@ -7,11 +7,15 @@ import { listFutureReminders } from "@/ledger/reminders";
 
 import { PermissionBanner } from "./PermissionBanner";
 
-/** Shows `PermissionBanner` only while the user has a reminder to miss. */
+/** Shows `PermissionBanner` only while at least one reminder is ahead. */
 export function RemindersOffBanner(): ReactNode {
-  const { data, now } = useScreenState();
+  const { data, now } = useDeferredValue(useScreenState());
   const { permission, isDeliveryInexact } = useStore(useReminderPermissionStore());
-  const isOff = permission !== undefined && permission !== "granted";
-  const isVisible = (isOff || isDeliveryInexact) && listFutureReminders(data, now).length > 0;
+  const lacksPermission =
+    isDeliveryInexact || (permission !== undefined && permission !== "granted");
+  const isVisible = useMemo(
+    () => lacksPermission && listFutureReminders(data, now).length > 0,
+    [data, lacksPermission, now],
+  );
   return isVisible && <PermissionBanner />;
 }
