@@ -155,7 +155,9 @@ test("the banner for a denied permission disappears once it is granted", async (
 }) => {
   await context.grantPermissions([]);
   await openApp(page, { data: buildData() });
-  await expectText(page, "Reminders are off.");
+  await pressButton(page, /^Reminders are off/);
+  await expectText(page, "Notifications are blocked");
+  await pressButton(page, "OK");
 
   await context.grantPermissions(["notifications"]);
 

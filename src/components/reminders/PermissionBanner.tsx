@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { useReminderPermissionStore, useServices } from "@/context/AppContext";
+import { useDialog } from "@/hooks/useDialog";
 
 import { Banner } from "./Banner";
 
@@ -13,15 +14,21 @@ export function PermissionBanner(): ReactNode {
   const { permission, isDeliveryInexact, requestPermission } = useStore(
     useReminderPermissionStore(),
   );
+  const { askQuestion } = useDialog();
 
-  if (permission === "undetermined")
-    return <Banner {...OFF_BANNER} message="Allow notifications." onPress={requestPermission} />;
+  function showBrowserInstructions(): void {
+    void askQuestion({
+      title: "Notifications are blocked",
+      message:
+        "Open this site's settings from the icon beside the address bar, and allow Notifications. Your reminder choices are still saved.",
+      options: [{ label: "OK", answer: true, variant: "primary" }],
+    });
+  }
 
-  if (permission === "denied") {
-    const message = openSettings
-      ? "Allow notifications for Punchbook on this phone."
-      : "Allow notifications for this site in your browser.";
-    return <Banner {...OFF_BANNER} message={message} onPress={openSettings} />;
+  if (permission === "undetermined" || permission === "denied") {
+    const resolveDenial = openSettings ?? showBrowserInstructions;
+    const onPress = permission === "denied" ? resolveDenial : requestPermission;
+    return <Banner {...OFF_BANNER} message="Allow notifications." onPress={onPress} />;
   }
 
   if (permission === "unsupported") {
