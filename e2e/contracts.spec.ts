@@ -18,8 +18,9 @@ function buildFile(name: string, content: string | Buffer) {
 }
 
 const SEARCH_TERMS = {
-  "ko-pt-table.jpg": ["쇠별", "30회", "1,650,000", "8월 31일", "24시간", "위약금"],
+  "ko-pt-table.jpg": ["쇠별", "30회", "1,650,000", "8월 31일", "24시간", "위약금", "(PT)"],
   "pdf-text.pdf": ["솔바람터", "2,000,000", "English summary"],
+  "pdf-form.pdf": ["Total price $480"],
   "pdf-scanned.pdf": ["Tidewren", "$400", "7 Jun 2027", "weather"],
 };
 

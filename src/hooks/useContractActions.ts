@@ -42,7 +42,7 @@ export function useContractActions(file: ContractFile, title: string): ContractA
     shareFile: () =>
       sendContent(fileStore.readFile(file.uri), (content) =>
         fileExporter.exportFile({
-          name: `contract.${CONTRACT_EXTENSIONS[file.mime]}`,
+          name: `contract.${CONTRACT_EXTENSIONS[file.mime] ?? "bin"}`,
           mime: file.mime,
           content,
         }),

@@ -11,7 +11,7 @@ import {
   type NativeRecognizer,
   type NativeTextLine,
 } from "../../../modules/text-recognizer";
-import type { OpenDocument, PagedDocument } from "./recognizer";
+import { createImageDecodingError, type OpenDocument, type PagedDocument } from "./recognizer";
 import type { TextBox } from "./textLayout";
 
 /** About 260 dpi for an A4 page. */
@@ -47,9 +47,13 @@ async function recognizeImage(uri: string, rotationDeg: Rotation): Promise<TextB
   return lines.map(toTextBox);
 }
 
-async function openImageDocument(uri: string, rotationDeg: Rotation): Promise<PagedDocument> {
+async function openImageDocument(
+  uri: string,
+  mime: string | undefined,
+  rotationDeg: Rotation,
+): Promise<PagedDocument> {
   await Image.getSize(uri).catch((error: unknown) => {
-    throw new RecognitionError("damaged", error);
+    throw createImageDecodingError(mime, error);
   });
   return { pageCount: 1, readPage: () => recognizeImage(uri, rotationDeg), async close() {} };
 }
@@ -71,7 +75,7 @@ async function openPdfDocument(uri: string): Promise<PagedDocument> {
 }
 
 export const openDocument: OpenDocument = (uri, { mime, rotationDeg = 0 }) =>
-  mime === PDF_MIME ? openPdfDocument(uri) : openImageDocument(uri, rotationDeg);
+  mime === PDF_MIME ? openPdfDocument(uri) : openImageDocument(uri, mime, rotationDeg);
 
 export function openPdf(uri: string): Promise<void> {
   return shareAsync(uri, { mimeType: PDF_MIME, UTI: "com.adobe.pdf" });

@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 
-import { MAX_RECOGNIZED_PAGES } from "@/types/contractFile";
+import { HEIF_MIME, MAX_RECOGNIZED_PAGES } from "@/types/contractFile";
 import {
   RecognitionError,
   type RecognitionOptions,
@@ -21,6 +21,14 @@ export type OpenDocument = (
   uri: string,
   options: Pick<RecognitionOptions, "mime" | "rotationDeg">,
 ) => Promise<PagedDocument>;
+
+/** Most browsers and Android before version 9 cannot decode even an intact HEIF image. */
+export function createImageDecodingError(
+  mime: string | undefined,
+  cause: unknown,
+): RecognitionError {
+  return new RecognitionError(mime === HEIF_MIME ? "noDecoder" : "damaged", cause);
+}
 
 async function readPages(
   document: PagedDocument,

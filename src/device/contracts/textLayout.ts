@@ -27,6 +27,7 @@ export const MIN_CELL_GAP = 1.3;
 const MIN_PARAGRAPH_PITCH = 2.1;
 /** Wider than the label of a table row. */
 const MIN_COLUMN_WIDTH = 14;
+const MAX_HANGING_INDENT = 3;
 
 const MIN_COLUMN_ROW_COUNT = 4;
 
@@ -91,11 +92,13 @@ function isTwoColumnProse(row: Row): boolean {
 
 /** Where prose runs in two columns, puts the whole left column before the right one. */
 function separateColumns(rows: Row[]): Row[] {
-  const proseRows = rows.filter(isTwoColumnProse);
-  const rightCell = minBy(proseRows, (row) => row.lastCell.startX)?.lastCell;
-  if (!rightCell || proseRows.length < MIN_COLUMN_ROW_COUNT) return rows;
+  const rightCells = rows.filter(isTwoColumnProse).map((row) => row.lastCell);
+  // The median ignores indented lines and headings.
+  const rightCell = sortBy(rightCells, "startX")[Math.floor(rightCells.length / 2)];
+  if (!rightCell || rightCells.length < MIN_COLUMN_ROW_COUNT) return rows;
 
-  const isOnLeft = (cell: TextBox): boolean => cell.startX < rightCell.startX - rightCell.height;
+  const isOnLeft = (cell: TextBox): boolean =>
+    cell.startX < rightCell.startX - MAX_HANGING_INDENT * rightCell.height;
   const isFullWidth = (row: Row): boolean =>
     getCells(row).some((cell) => isOnLeft(cell) && cell.endX > rightCell.startX);
   const startIndex = rows.findIndex(

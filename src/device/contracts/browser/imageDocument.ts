@@ -1,7 +1,6 @@
-import { HEIF_MIME, type Rotation } from "@/types/contractFile";
-import { RecognitionError } from "@/types/services/contracts";
+import type { Rotation } from "@/types/contractFile";
 
-import type { PagedDocument } from "../recognizer";
+import { createImageDecodingError, type PagedDocument } from "../recognizer";
 import { createOcrEngine } from "./ocrEngine";
 
 export async function openImageDocument(
@@ -9,9 +8,9 @@ export async function openImageDocument(
   mime: string | undefined,
   rotationDeg: Rotation = 0,
 ): Promise<PagedDocument> {
-  // Decoding applies the EXIF orientation. Only Safari decodes HEIF.
+  // Decoding applies the EXIF orientation.
   const bitmap = await createImageBitmap(blob).catch((error: unknown) => {
-    throw new RecognitionError(mime === HEIF_MIME ? "noDecoder" : "damaged", error);
+    throw createImageDecodingError(mime, error);
   });
   const engine = createOcrEngine();
   return {

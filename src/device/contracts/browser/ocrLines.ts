@@ -66,20 +66,22 @@ function joinWordsIntoCells({ top, bottom, words }: OcrLine): OcrWord[] {
   return cells;
 }
 
-function isLegible({ text, confidence }: OcrWord): boolean {
+function isCellLegible({ text, confidence }: OcrWord): boolean {
   return /[\p{L}\p{N}]/u.test(text) && (text.length > 2 || confidence >= MIN_SHORT_CELL_CONFIDENCE);
 }
 
-/** Returns one box per table cell, or none if the page is illegible. */
-export function toTextBoxes(lines: readonly OcrLine[]): TextBox[] {
+export function isPageLegible(lines: readonly OcrLine[]): boolean {
   const words = lines.flatMap((line) => line.words);
-  if (meanBy(words, "confidence") < MIN_PAGE_CONFIDENCE) return [];
+  return meanBy(words, "confidence") >= MIN_PAGE_CONFIDENCE;
+}
 
+/** Returns one box per table cell. */
+export function toTextBoxes(lines: readonly OcrLine[]): TextBox[] {
   return lines.flatMap((line) => {
     const y = (line.top + line.bottom) / 2;
     const position = { startY: y, endY: y, height: line.bottom - line.top };
     return joinWordsIntoCells(line)
-      .filter(isLegible)
+      .filter(isCellLegible)
       .map(({ text, left, right }) => ({ text, startX: left, endX: right, ...position }));
   });
 }

@@ -20,6 +20,7 @@ const PAGE_LONG_SIDE_PX = 2400;
 const MIN_TEXT_LAYER_LENGTH = 200;
 /** The distance from the baseline to the middle of a line, as a share of the font size. */
 const MIDLINE_RATIO = 0.35;
+const MAX_FIELD_FONT_SIZE_PT = 12;
 
 const FAILURES_BY_ERROR_NAME: Record<string, RecognitionFailure> = {
   PasswordException: "passwordProtected",
@@ -40,6 +41,20 @@ async function readTextLayer(page: PDFPageProxy): Promise<TextBox[]> {
       const endX = startX + Math.cos(angle) * width;
       const endY = startY + Math.sin(angle) * width;
       return { text: str, startX, startY, endX, endY, height };
+    });
+}
+
+/** Values typed into a PDF form are annotations, which the text layer leaves out. */
+async function readFormFields(page: PDFPageProxy): Promise<TextBox[]> {
+  const viewport = page.getViewport({ scale: 1 });
+  const annotations = await page.getAnnotations();
+  return annotations
+    .filter(({ fieldType, fieldValue }) => fieldType === "Tx" && fieldValue)
+    .map(({ fieldValue, rect }) => {
+      const [startX, bottom, endX, top] = viewport.convertToViewportRectangle(rect);
+      const y = (top + bottom) / 2;
+      const height = Math.min(Math.abs(bottom - top), MAX_FIELD_FONT_SIZE_PT);
+      return { text: fieldValue, startX, startY: y, endX, endY: y, height };
     });
 }
 
@@ -78,7 +93,7 @@ export async function openPdfDocument(blob: Blob): Promise<PagedDocument> {
     pageCount: pdf.numPages,
     async readPage(pageIndex, onProgress) {
       const page = await pdf.getPage(pageIndex + 1);
-      const textLayer = await readTextLayer(page);
+      const textLayer = [...(await readTextLayer(page)), ...(await readFormFields(page))];
       if (!(await needsOcr(page, textLayer))) return textLayer;
       const bitmap = await renderPage(page);
       page.cleanup();

@@ -4,8 +4,8 @@ import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
 import { encodePgm, type GrayImage, WHITE } from "../cleanup/grayImage";
 import type { TextBox } from "../textLayout";
 import { getAssetUrl } from "./assets";
-import { correctLine, findDoubtfulLines } from "./koreanCorrection";
-import { getOcrLines, type OcrLine, toTextBoxes } from "./ocrLines";
+import { correctLine, findDoubtfulLines, HANGUL_PASS, PT_PASS } from "./koreanCorrection";
+import { getOcrLines, isPageLegible, type OcrLine, toTextBoxes } from "./ocrLines";
 
 const BOTH_LANGUAGES = "kor+eng";
 const TESSERACT_CONFIG = [
@@ -75,13 +75,17 @@ export async function createTesseractReader(): Promise<TesseractReader> {
     async readImage(image, onProgress) {
       const { start, end } = FIRST_PASS_PROGRESS;
       reportProgress = (progress) => onProgress(start + progress * (end - start));
-      const lines = await readLines(image, BOTH_LANGUAGES);
+      let lines = await readLines(image, BOTH_LANGUAGES);
       reportProgress = noop;
+      if (!isPageLegible(lines)) return [];
 
-      const doubtfulLines = findDoubtfulLines(lines);
-      if (doubtfulLines.length === 0) return toTextBoxes(lines);
-      const koreanLines = await readLines(isolateLines(image, doubtfulLines), "kor");
-      return toTextBoxes(lines.map((line) => correctLine(line, koreanLines)));
+      for (const pass of [HANGUL_PASS, PT_PASS]) {
+        const doubtfulLines = findDoubtfulLines(pass, lines);
+        if (doubtfulLines.length === 0) continue;
+        const rereadLines = await readLines(isolateLines(image, doubtfulLines), pass.language);
+        lines = lines.map((line) => correctLine(pass, line, rereadLines));
+      }
+      return toTextBoxes(lines);
     },
     terminate: () => worker.terminate(),
   };

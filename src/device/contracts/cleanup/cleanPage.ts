@@ -3,7 +3,7 @@ import { drawMask, findInkComponents, type InkComponent } from "./components";
 import { eraseDesk } from "./desk";
 import { averageBlocks, filterMin, whitenBlocks } from "./filters";
 import { getPixel, type GrayImage, WHITE } from "./grayImage";
-import { flattenLighting } from "./lighting";
+import { flattenLighting, invertDarkPage } from "./lighting";
 import { correctPerspective } from "./perspective";
 import { eraseRules } from "./rules";
 
@@ -46,7 +46,8 @@ function eraseSpecks(image: GrayImage): GrayImage {
 }
 
 /** Turns a photo of a page into level, dark text on white, without rules or background. */
-export function cleanPage(photo: GrayImage): GrayImage {
+export function cleanPage(source: GrayImage): GrayImage {
+  const photo = invertDarkPage(source);
   const flatPhoto = flattenLighting(photo);
   const page = eraseDesk(flatPhoto, photo, findMarks(flatPhoto));
   const glyphs = findGlyphs(page);

@@ -21,11 +21,16 @@ function getMean({ pixels }: GrayImage): number {
   return pixels.reduce((sum, value) => sum + value, 0) / pixels.length;
 }
 
-/** True for a screenshot in dark mode: it is dark, and nearer to its dark level than its light one. */
-function hasLightText(blocks: GrayImage, darkLevel: GrayImage, lightLevel: GrayImage): boolean {
-  const dark = getMean(darkLevel);
-  const coverage = (getMean(blocks) - dark) / (getMean(lightLevel) - dark);
-  return dark < MIN_PAPER_LEVEL && coverage < MAX_TEXT_COVERAGE;
+/** Inverts a screenshot in dark mode: a dark image that is nearer to its dark level than its light one. */
+export function invertDarkPage(photo: GrayImage): GrayImage {
+  const blocks = averageBlocks(photo, BLOCK_SIZE_PX);
+  const mean = getMean(blocks);
+  if (mean >= MIN_PAPER_LEVEL) return photo;
+
+  const darkLevel = getMean(removeLightStrokes(blocks, STROKE_RADIUS_BLOCKS));
+  const lightLevel = getMean(removeDarkStrokes(blocks, STROKE_RADIUS_BLOCKS));
+  if (mean - darkLevel >= MAX_TEXT_COVERAGE * (lightLevel - darkLevel)) return photo;
+  return { ...photo, pixels: photo.pixels.map((value) => WHITE - value) };
 }
 
 /** Divides by the local background, so that all text is dark and everything behind it is white. */
@@ -34,7 +39,6 @@ export function flattenLighting(photo: GrayImage): GrayImage {
   const lightLevel = removeDarkStrokes(blocks, STROKE_RADIUS_BLOCKS);
   const darkLevel = removeLightStrokes(blocks, STROKE_RADIUS_BLOCKS);
   const banners = findBanners(blocks, darkLevel);
-  const isDarkPage = hasLightText(blocks, darkLevel, lightLevel);
   // Shrinking each background by one block keeps its edges from being drawn as lines.
   const lightBackground = filterMin(lightLevel, 1);
   const darkBackground = filterMax(darkLevel, 1);
@@ -42,10 +46,9 @@ export function flattenLighting(photo: GrayImage): GrayImage {
   return createImage(photo.width, photo.height, (x, y) => {
     const value = getPixel(photo, x, y);
     const light = sampleBlocks(lightBackground, BLOCK_SIZE_PX, x, y);
-    const isInverted =
-      isDarkPage ||
+    const isOnBanner =
       getPixel(banners, Math.floor(x / BLOCK_SIZE_PX), Math.floor(y / BLOCK_SIZE_PX)) === 0;
-    const contrast = isInverted
+    const contrast = isOnBanner
       ? value - sampleBlocks(darkBackground, BLOCK_SIZE_PX, x, y)
       : light - value;
     return (
