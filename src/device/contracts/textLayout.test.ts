@@ -40,12 +40,21 @@ test("puts an empty line between paragraphs", () => {
   );
 });
 
-test("reads two columns of prose one after the other", () => {
+describe("two columns of prose", () => {
   const columns = [1, 2, 3, 4].flatMap((row) => [
     buildBox(`L${row}`, 0, 14 * row, 200),
     buildBox(`R${row}`, 230, 14 * row, 200),
   ]);
-  const boxes = [buildBox("Title", 150, 0, 150), ...columns, buildBox("Footer", 0, 70, 400)];
 
-  expect(joinTextBoxes(boxes).replaceAll("\n", " ")).toBe("Title L1 L2 L3 L4 R1 R2 R3 R4 Footer");
+  test("are read one after the other", () => {
+    const boxes = [buildBox("Title", 150, 0, 150), ...columns, buildBox("Footer", 0, 70, 400)];
+
+    expect(joinTextBoxes(boxes).replaceAll("\n", " ")).toBe("Title L1 L2 L3 L4 R1 R2 R3 R4 Footer");
+  });
+
+  test("do not split a table row that is aligned with them", () => {
+    const boxes = [buildBox("Total", 0, 0), buildBox("$480", 230, 0), ...columns];
+
+    expect(joinTextBoxes(boxes)).toMatch(/^Total\t\$480\nL1\nL2/);
+  });
 });

@@ -1,3 +1,4 @@
+import dropRightWhile from "lodash/dropRightWhile";
 import minBy from "lodash/minBy";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
@@ -82,12 +83,13 @@ function groupIntoRows(boxes: readonly TextBox[]): Row[] {
   return sortBy(rows, (row) => getFirstCell(row).startY);
 }
 
+function isProse({ startX, endX, height }: TextBox): boolean {
+  return endX - startX >= MIN_COLUMN_WIDTH * height;
+}
+
 function isTwoColumnProse(row: Row): boolean {
   const cells = getCells(row);
-  return (
-    cells.length === 2 &&
-    cells.every((cell) => cell.endX - cell.startX >= MIN_COLUMN_WIDTH * cell.height)
-  );
+  return cells.length === 2 && cells.every(isProse);
 }
 
 /** Where prose runs in two columns, puts the whole left column before the right one. */
@@ -101,14 +103,16 @@ function separateColumns(rows: Row[]): Row[] {
     cell.startX < rightCell.startX - MAX_HANGING_INDENT * rightCell.height;
   const isFullWidth = (row: Row): boolean =>
     getCells(row).some((cell) => isOnLeft(cell) && cell.endX > rightCell.startX);
-  const startIndex = rows.findIndex(
-    ({ lastCell }) => Math.abs(lastCell.startX - rightCell.startX) < rightCell.height,
+  // The columns start higher up if the left one opens with a short heading.
+  const rowsAbove = dropRightWhile(
+    rows.slice(0, rows.findIndex(isTwoColumnProse)),
+    ({ lastCell }) => isProse(lastCell) && !isOnLeft(lastCell),
   );
-  const columnRows = takeWhile(rows.slice(startIndex), (row) => !isFullWidth(row));
+  const columnRows = takeWhile(rows.slice(rowsAbove.length), (row) => !isFullWidth(row));
   return [
-    ...rows.slice(0, startIndex),
+    ...rowsAbove,
     ...partition(columnRows.flatMap(getCells), isOnLeft).flatMap(groupIntoRows),
-    ...rows.slice(startIndex + columnRows.length),
+    ...rows.slice(rowsAbove.length + columnRows.length),
   ];
 }
 
