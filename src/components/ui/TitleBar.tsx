@@ -43,7 +43,7 @@ export function TitleBar({ title, subtitle, overline, actions }: TitleBarProps):
     <View className="pt-[12px]">
       <View className="flex-row items-start pl-[2px] pr-[6px]">
         <IconButton icon="chevron-left" label="Back" onPress={goBack} />
-        <Text variant="title" headingLevel={1} className="flex-1 pb-[7px] pr-2 pt-[7px]">
+        <Text variant="title" headingLevel={1} className="min-w-0 flex-1 pb-[7px] pr-2 pt-[7px]">
           {title}
         </Text>
         {actions}
