@@ -25,7 +25,7 @@ export function BalancePanel({ ledger, summary, balance }: Props): ReactNode {
   const formatter = useFormatter();
   return (
     <Card testID="balance-panel">
-      <View className="gap-3 border-b border-hairline p-gutter">
+      <View className="gap-3 border-b border-divider p-gutter">
         <View className="flex-row flex-wrap gap-x-4 gap-y-2">
           <Figure
             className="grow"

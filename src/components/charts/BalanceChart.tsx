@@ -76,7 +76,7 @@ export function BalanceChart({ summary, ...plotProps }: Props): ReactNode {
         )}
         {holdSpans.length > 0 && (
           <LegendItem label="Hold">
-            <View className="h-[11px] w-[11px] rounded-sm bg-hairline" />
+            <View className="h-[11px] w-[11px] rounded-sm bg-divider" />
           </LegendItem>
         )}
       </View>

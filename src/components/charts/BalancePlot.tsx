@@ -64,7 +64,7 @@ function PlotCanvas({
           y={OVERFLOW}
           width={getX(endIndex) - getX(startIndex)}
           height={height}
-          fill={palette.hairline}
+          fill={palette.divider}
           fillOpacity={0.6}
         />
       ))}

@@ -56,7 +56,7 @@ export function ContractCard({ file, title, children }: Props): ReactNode {
         </Pressable>
         <IconButton icon="trash-2" label={`Delete ${title}`} onPress={deleteFile} />
       </View>
-      <View className="gap-3 border-t border-hairline p-gutter">{children}</View>
+      <View className="gap-3 border-t border-divider p-gutter">{children}</View>
       {isViewerOpen && (
         <ImageViewer file={file} title={title} onClose={() => setIsViewerOpen(false)} />
       )}

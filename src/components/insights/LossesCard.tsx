@@ -34,7 +34,7 @@ export function LossesCard({ losses: { byCause, total } }: Props): ReactNode {
 
   return (
     <Card>
-      <View className="gap-3 border-b border-hairline p-gutter">
+      <View className="gap-3 border-b border-divider p-gutter">
         {byCause.map((loss) => (
           <View key={loss.cause} className="gap-1.5">
             <CalculationRow

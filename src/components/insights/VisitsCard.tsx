@@ -33,7 +33,7 @@ export function VisitsCard({ unit, attendance, lostCount }: Props): ReactNode {
 
   return (
     <Card>
-      <View className="flex-row flex-wrap gap-x-4 gap-y-2 border-b border-hairline p-gutter">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2 border-b border-divider p-gutter">
         <Figure
           className="grow"
           label="Visits"

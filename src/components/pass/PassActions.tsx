@@ -51,7 +51,7 @@ export function PassActions({ ledger, now, onUpdateBalance }: Props): ReactNode 
             onPress={() => commitUpdate(pass.id, attendToday, `${pass.name} marked attended`)}
           />
         )}
-        <View className="max-w-full grow flex-row flex-wrap gap-2">
+        <View className="max-w-full grow basis-48 flex-row flex-wrap gap-2">
           <Button
             isCompact
             icon="calendar"

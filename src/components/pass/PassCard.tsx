@@ -92,7 +92,7 @@ export const PassCard = memo(function PassCard({ summary }: Props): ReactNode {
         role="button"
         testID="pass-card"
         onPress={() => router.navigate(`/pass/${pass.id}`)}
-        className="gap-2.5 rounded-card border border-hairline bg-card p-gutter active:opacity-70"
+        className="gap-2.5 rounded-card border border-divider bg-card p-gutter active:opacity-70"
       >
         <View className="flex-row flex-wrap items-center gap-x-3">
           <View className="min-w-[50%] flex-1 gap-0.5">

@@ -98,7 +98,7 @@ export function ScenarioCard({
       testID="scenario"
       {...getToggleProps(isSelected)}
       onPress={onSelect}
-      className={`min-w-[5.5rem] flex-1 justify-start gap-1.5 rounded-card bg-card active:opacity-70 ${isSelected ? "border-2 border-strong p-[9px]" : "border border-hairline p-[10px]"}`}
+      className={`min-w-[5.5rem] flex-1 justify-start gap-1.5 rounded-card bg-card active:opacity-70 ${isSelected ? "border-2 border-strong p-[9px]" : "border border-divider p-[10px]"}`}
     >
       <Text variant="bodyStrong">{getScenarioTitle(scenario, formatter)}</Text>
       {plan ? (

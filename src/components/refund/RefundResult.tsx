@@ -39,7 +39,7 @@ export function RefundResult({ estimate }: Props): ReactNode {
         <Fragment key={title}>
           <SectionLabel title={calculations.length > 1 ? title : "How it is worked out"} />
           <Card>
-            <View className="gap-1 border-b border-hairline px-gutter py-3">
+            <View className="gap-1 border-b border-divider px-gutter py-3">
               {countSteps.map((step) => (
                 <CalculationRow key={step.label} {...step} />
               ))}

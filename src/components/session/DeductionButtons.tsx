@@ -25,7 +25,7 @@ export function DeductionButtons({ expectedCount, onSelect }: Props): ReactNode 
       <Text variant="captionStrong" color="soft">
         The center deducted
       </Text>
-      <View className="grow flex-row gap-1.5">
+      <View className="grow basis-36 flex-row gap-1.5">
         {appliedCountSchema.options.map((count) => (
           <Button
             key={count}

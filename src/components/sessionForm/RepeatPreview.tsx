@@ -41,7 +41,7 @@ export function RepeatPreview({
         </Text>{" "}
         Tap one to leave it out.
       </Text>
-      <View className="flex-row flex-wrap rounded-card border border-hairline bg-card p-1">
+      <View className="flex-row flex-wrap rounded-card border border-divider bg-card p-1">
         {occurrences.map((occurrence) => {
           const { date, isIncluded } = occurrence;
           const flags = describeFlags(occurrence, findOverlapOn(date));

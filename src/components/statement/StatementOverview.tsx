@@ -24,7 +24,7 @@ export function StatementOverview({ statement }: Props): ReactNode {
   const figureClasses = figures.length % 2 === 0 ? CELL_CLASSES : "max-w-full grow pr-2";
   return (
     <Card>
-      <View className="gap-3 border-b border-hairline p-gutter">
+      <View className="gap-3 border-b border-divider p-gutter">
         <View className="flex-row flex-wrap gap-y-2">
           {figures.map((figure) => (
             <Figure key={figure.label} className={figureClasses} {...figure} />

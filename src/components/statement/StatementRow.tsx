@@ -55,7 +55,7 @@ export function StatementRow({ line, options, hasCounts }: Props): ReactNode {
       role="group"
       aria-label={joinDetails(title, dateText, detail, hasCounts && countsLabel)}
       testID="statement-line"
-      className={`pt-3 ${isClosing ? "border-t-2 border-strong" : "border-t border-hairline"}`}
+      className={`pt-3 ${isClosing ? "border-t-2 border-strong" : "border-t border-divider"}`}
     >
       <View className="flex-row flex-wrap justify-end gap-x-2">
         <Text

@@ -49,7 +49,7 @@ export function ConflictChoice({ conflict, source, onChange }: Props): ReactNode
             key={value}
             {...getToggleProps(isSelected)}
             onPress={() => onChange(value)}
-            className={`flex-row items-center gap-3 rounded-control border px-3 py-2.5 active:opacity-60 ${isSelected ? "border-strong" : "border-hairline"}`}
+            className={`flex-row items-center gap-3 rounded-control border px-3 py-2.5 active:opacity-60 ${isSelected ? "border-strong" : "border-divider"}`}
           >
             <Icon
               name={isSelected ? "check-circle" : "circle"}

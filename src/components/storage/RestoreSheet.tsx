@@ -70,7 +70,7 @@ export function RestoreSheet({ preview, onClose }: Props): ReactNode {
         <Figure label="Sessions" value={formatCount(preview.sessionCount)} />
         <Figure label="Contract files" value={formatCount(preview.contractFileCount)} />
       </View>
-      <View className="gap-1 border-t border-hairline pt-3">
+      <View className="gap-1 border-t border-divider pt-3">
         {passGroups.map(({ label, count }) => (
           <CalculationRow key={label} label={label} value={formatCount(count)} />
         ))}

@@ -6,7 +6,7 @@ import { Text, type TextColor } from "./Text";
 
 const VARIANTS = {
   primary: { className: "border-strong bg-strong", color: "page" },
-  secondary: { className: "border-hairline bg-card", color: "strong" },
+  secondary: { className: "border-divider bg-card", color: "strong" },
   danger: { className: "border-problem bg-problem", color: "page" },
   dashed: { className: "border-dashed border-outline", color: "strong" },
   plain: { className: "border-transparent", color: "strong" },

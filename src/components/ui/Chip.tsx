@@ -18,7 +18,7 @@ export function Chip({ label, isSelected, onPress }: Props): ReactNode {
       className="min-h-touch min-w-touch max-w-full justify-center rounded-full py-1 active:opacity-60"
     >
       <View
-        className={`items-center rounded-[20px] border px-3 py-2 ${isSelected ? "border-strong bg-strong" : "border-hairline"}`}
+        className={`items-center rounded-[20px] border px-3 py-2 ${isSelected ? "border-strong bg-strong" : "border-divider"}`}
       >
         <Text
           variant={isSelected ? "captionStrong" : "caption"}

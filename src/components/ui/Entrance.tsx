@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
-import Animated, { FadeInDown, SlideInDown } from "react-native-reanimated";
+import Animated, { FadeInDown } from "react-native-reanimated";
 
 // Reanimated skips layout animations when the system's reduced-motion setting is on.
 const ANIMATIONS = {
   rise: FadeInDown.duration(180),
-  slide: SlideInDown.duration(240),
+  // Not SlideInDown: it ends at the position measured on mount, before an Android modal has grown.
+  slide: FadeInDown.duration(240).withInitialValues({ translateY: 160 }),
 };
 
 export interface EntranceProps {

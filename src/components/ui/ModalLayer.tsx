@@ -20,6 +20,7 @@ export function ModalLayer({ label, className, onClose, children }: ModalLayerPr
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       animationType="fade"
       onRequestClose={onClose}
     >

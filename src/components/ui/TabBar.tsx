@@ -1,9 +1,15 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+
+// iOS has no trait for "tab" or "tablist". VoiceOver announces the buttons of a "tabbar" as tabs.
+const ROLES =
+  Platform.OS === "ios"
+    ? ({ list: { accessibilityRole: "tabbar" }, tab: { role: "button" } } as const)
+    : ({ list: { role: "tablist" }, tab: { role: "tab" } } as const);
 
 export interface Tab {
   routeName: string;
@@ -19,17 +25,17 @@ export function TabBar({ tabs, state, navigation, insets }: Props): ReactNode {
   return (
     <View
       role="navigation"
-      className="items-center border-t border-hairline bg-card"
+      className="items-center border-t border-divider bg-card"
       style={{ paddingBottom: insets.bottom }}
     >
-      <View role="tablist" className="w-full max-w-column flex-row">
+      <View {...ROLES.list} className="w-full max-w-column flex-row">
         {tabs.map(({ routeName, label, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? "strong" : "quiet";
           return (
             <Pressable
               key={routeName}
-              role="tab"
+              {...ROLES.tab}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}

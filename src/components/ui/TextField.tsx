@@ -5,6 +5,13 @@ import { usePalette } from "@/hooks/usePalette";
 
 import { Field, type FieldMessages, getInputClasses } from "./Field";
 
+// iOS scrolls a multiline input above the keyboard only if the input grows instead of scrolling.
+const MULTILINE_PROPS: TextInputProps = {
+  scrollEnabled: false,
+  textAlignVertical: "top",
+  style: { minHeight: 96 },
+};
+
 export interface TextFieldProps extends TextInputProps, FieldMessages {
   label: string;
 }
@@ -25,9 +32,9 @@ export function TextField({
         aria-label={label}
         aria-invalid={isInvalid}
         placeholderTextColor={palette.quiet}
-        textAlignVertical={inputProps.multiline ? "top" : "center"}
         autoComplete="off"
-        className={`py-2.5 text-input text-strong ${getInputClasses(isInvalid)} ${isNumeric ? "font-figure" : "font-body"} ${inputProps.multiline ? "h-24" : ""}`}
+        className={`py-2.5 text-input text-strong ${getInputClasses(isInvalid)} ${isNumeric ? "font-figure" : "font-body"}`}
+        {...(inputProps.multiline && MULTILINE_PROPS)}
         {...inputProps}
       />
     </Field>

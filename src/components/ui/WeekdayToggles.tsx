@@ -29,7 +29,7 @@ export function WeekdayToggles({ value, onChange }: Props): ReactNode {
             className="min-w-[2.5rem] flex-1 rounded-control p-0.5 active:opacity-60"
           >
             <View
-              className={`min-h-touch items-center justify-center rounded-control border ${isSelected ? "border-strong bg-strong" : "border-hairline bg-card"}`}
+              className={`min-h-touch items-center justify-center rounded-control border ${isSelected ? "border-strong bg-strong" : "border-divider bg-card"}`}
             >
               <Text variant="captionStrong" color={isSelected ? "page" : "strong"}>
                 {formatWeekday(weekday, "short")}
