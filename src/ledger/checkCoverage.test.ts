@@ -94,3 +94,8 @@ test("a bonus that explains part of the higher figure counts once", () => {
   const ledger = applyWithAnswer(buildCheckedLedger(12), addBonus(1), "already in");
   expect(computeBalance(ledger, NOW)).toMatchObject({ ledgerCount: 12, disputedCount: -1 });
 });
+
+test("asks when an earlier unlogged class can explain the rest of the dispute", () => {
+  const ledger = buildCheckedLedger(8, [buildSession({ date: "2027-01-05" })]);
+  expect(isQuestionAsked(ledger, addAttended(TODAY, "10:00"))).toBe(true);
+});

@@ -10,7 +10,7 @@ import { findById, indexById, upsertById } from "@/utils/records";
 
 import { computeBalance } from "./balance";
 import { isCoveredByCheck, listSessionEntries } from "./entries";
-import { getSettledAt, isSettled } from "./sessionStatus";
+import { getSettledAt, isSettled, isUnlogged } from "./sessionStatus";
 import { putSessions } from "./sessionUpdates";
 import type { LedgerChange } from "./update";
 
@@ -95,6 +95,14 @@ function excludeFromCheck(
   return putSessions(change.after, sessions);
 }
 
+/** True if `ledger` has no dispute, or none once the unlogged sessions before its last check are logged. */
+function canSettleDispute(ledger: PassLedger, now: LocalDateTime): boolean {
+  const { disputedCount, unloggedCount } = computeBalance(ledger, now);
+  const coveredCount =
+    ledger.sessions.filter((session) => isUnlogged(session, now)).length - unloggedCount;
+  return disputedCount >= 0 && disputedCount <= coveredCount;
+}
+
 /** Returns a question only if `change.after` has a dispute that the other answer would remove. */
 export function findCoverageQuestion(
   change: LedgerChange,
@@ -106,11 +114,10 @@ export function findCoverageQuestion(
 
   const included = includeInCheck(change, check);
   const disputedIfIncluded = computeBalance(included, context.now).disputedCount;
+  const isReduced = Math.abs(disputedIfIncluded) < Math.abs(disputedCount);
   // An adjustment that explains only part of the difference must not count twice either.
-  const isPartlyExplained =
-    included.adjustments !== after.adjustments &&
-    Math.abs(disputedIfIncluded) < Math.abs(disputedCount);
-  if (disputedIfIncluded === 0 || isPartlyExplained)
+  const hasAdjustment = included.adjustments !== after.adjustments;
+  if (isReduced && (hasAdjustment || canSettleDispute(included, context.now)))
     return { check, ledgerIfIncluded: included, ledgerIfExcluded: after };
 
   const excluded = excludeFromCheck(change, check, context.stamp);

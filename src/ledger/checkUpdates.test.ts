@@ -63,3 +63,10 @@ test("a backdated check adds back the bookings that were upcoming then", () => {
   const sessions = [buildSession({ date: "2027-01-05", state: "attended" })];
   expect(countBookingsAt(buildLedger({ sessions }), "2027-01-04T10:00:00.000", NOW)).toBe(1);
 });
+
+test("a check made now replaces one that holds until the end of today", () => {
+  const ledger = buildLedger({
+    balanceChecks: [buildCheck({ checkedAt: "2027-01-07T23:59:59.999" })],
+  });
+  expect(applyUpdate(ledger, addCheck(7)).pass.confirmedBalance).toBe(7);
+});

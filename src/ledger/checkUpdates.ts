@@ -1,7 +1,7 @@
 import type { PassLedger, UpdateContext } from "@/types/appData";
 import type { BalanceCheck } from "@/types/balanceCheck";
 import type { CalendarDate, LocalDateTime } from "@/types/primitives";
-import { getDatePart, getEndOfDay } from "@/utils/calendar";
+import { getDatePart, getEndOfDay, getLatest } from "@/utils/calendar";
 import { findById, removeById, upsertById } from "@/utils/records";
 
 import { countFromCheck, getLastCheck, sortChecks } from "./balance";
@@ -32,6 +32,12 @@ export function getDefaultCheckTime(
   return date < getDatePart(now) ? getEndOfDay(date) : undefined;
 }
 
+/** A restored check with no time holds until the end of its day. A new one must not precede it. */
+function getCheckStamp({ balanceChecks }: PassLedger, stamp: LocalDateTime): LocalDateTime {
+  const sameDayChecks = balanceChecks.filter((check) => check.checkedOn === getDatePart(stamp));
+  return getLatest(stamp, ...sameDayChecks.map((check) => check.checkedAt));
+}
+
 /** Returns the ledger balance just before `check`, counted from the preceding check. */
 function computeLedgerBefore(ledger: PassLedger, check: BalanceCheck): number {
   const checks = sortChecks(upsertById(ledger.balanceChecks, [check]));
@@ -50,7 +56,7 @@ export function buildCheck(
 ): BalanceCheck {
   const existing = findById(ledger.balanceChecks, checkId);
   const confirmedBalance = getConfirmedBalance(input);
-  const checkedAt = input.checkedAt ?? context.stamp;
+  const checkedAt = input.checkedAt ?? getCheckStamp(ledger, context.stamp);
   const isStillAgreed = existing?.agreed === true && existing.confirmedBalance === confirmedBalance;
 
   const check: BalanceCheck = {

@@ -78,11 +78,13 @@ test("an expired pass has no forecast", () => {
   expect(getForecast({ pass: { expiryDate: "2027-01-06" } })).toBeUndefined();
 });
 
-test("the unused count is a whole number from 0 to the remaining count rounded up", () => {
+test("the unused count is a whole number or all that remains, and never more", () => {
   fc.assert(
     fc.property(ledgerArbitrary, (ledger) => {
       const { forecast, balance } = summarizePass(ledger, NOW);
-      expect(range(Math.ceil(balance.remainingCount) + 1)).toContain(forecast?.unusedCount ?? 0);
+      expect([...range(balance.remainingCount), balance.remainingCount]).toContain(
+        forecast?.unusedCount ?? 0,
+      );
     }),
   );
 });

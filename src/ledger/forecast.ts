@@ -1,3 +1,4 @@
+import clamp from "lodash/clamp";
 import sumBy from "lodash/sumBy";
 
 import type { PassLedger } from "@/types/appData";
@@ -65,9 +66,10 @@ export function computeForecast(
     unusedCount:
       dailyPace === undefined
         ? undefined
-        : Math.max(
-            0,
+        : clamp(
             Math.round(remainingCount - Math.max(bookingCount, dailyPace * usableDayCount)),
+            0,
+            remainingCount,
           ),
   };
 }

@@ -100,3 +100,10 @@ test("changing to a count pass deducts the classes already attended", () => {
   const ledger = applyUpdate(buildLedger({ pass: { kind: "period" } }), addAttended("2027-01-05"));
   expect(computeBalance(applyEdit(ledger, { kind: "count" }), NOW).ledgerCount).toBe(9);
 });
+
+test("editing only the confirmation date moves the last check", () => {
+  const input = { ...buildPassInput(), balance: { quotedBalance: 4, confirmedOn: "2027-01-02" } };
+  const attended = applyUpdate(PART_USED, addAttended("2027-01-05"));
+  const ledger = applyUpdate(attended, (current, context) => editPass(current, input, context));
+  expect(computeBalance(ledger, NOW)).toMatchObject({ ledgerCount: 3, disputedCount: 0 });
+});

@@ -13,6 +13,7 @@ import {
   deleteCheck,
   getConfirmedBalance,
   getDefaultCheckTime,
+  getQuotedBalance,
   putCheck,
   saveCheck,
 } from "./checkUpdates";
@@ -93,10 +94,15 @@ function applyBalance(
   const isSameBalance = getConfirmedBalance(input) === getBaselineCount(ledger.pass, lastCheck);
   const isSameDate = !lastCheck || lastCheck.checkedOn === input.confirmedOn;
   if (isSameBalance && isSameDate) return ledger;
+
+  const checkedAt = getDefaultCheckTime(input.confirmedOn, context.now);
+  if (!isSameBalance || !lastCheck)
+    return saveCheck(ledger, undefined, { ...input, checkedAt }, context);
+  // Only the date changed, which corrects the last check.
   return saveCheck(
     ledger,
-    undefined,
-    { ...input, checkedAt: getDefaultCheckTime(input.confirmedOn, context.now) },
+    lastCheck.id,
+    { ...lastCheck, quotedBalance: getQuotedBalance(lastCheck), checkedAt },
     context,
   );
 }

@@ -75,3 +75,8 @@ test("following sessions exclude those with a result", () => {
   );
   expect(listFollowingSessions(ledger, ledger.sessions[1])).toMatchObject([{ date: DATES[3] }]);
 });
+
+test("a confirmed cancellation leaves no following session to check", () => {
+  const sessions = editFromSecond({ result: { state: "cancelled", outcome: "confirmed" } });
+  expect(sessions.at(-1)).toMatchObject({ appliedCount: 0, outcome: "confirmed" });
+});

@@ -118,10 +118,10 @@ export function editWithFollowing(
     const customDeadline = change.isDeadlineChanged
       ? moveDeadline(input.customDeadline, input, fields)
       : moveDeadline(getCustomDeadline(other), other, fields);
-    const result = {
-      state: change.isStateChanged ? input.result.state : other.state,
-      settledAt: input.result.settledAt,
-    };
+    // Each session has its own deadline, and so its own default count.
+    const result = change.isStateChanged
+      ? { ...input.result, appliedCount: undefined }
+      : { state: other.state };
     return editSession(ledger.pass, other, { ...fields, customDeadline, result }, context);
   });
   return putSessions(saveSession(ledger, session.id, input, context), following);

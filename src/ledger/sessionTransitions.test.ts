@@ -58,3 +58,14 @@ test("a period pass deducts nothing and needs no check", () => {
     outcome: "na",
   });
 });
+
+test("a time corrected on the same side of the deadline keeps the count", () => {
+  const fields = {
+    date: "2027-01-05",
+    state: "cancelled",
+    appliedCount: 0,
+    outcome: "needsCheck",
+    settledAt: NOW,
+  };
+  expect(applyResult(fields, { state: "cancelled", settledAt: EARLIER }).appliedCount).toBe(0);
+});

@@ -60,14 +60,14 @@ export function completeResult(
   const { state } = result;
   const isSameState = state === session.state;
   const settledAt = result.settledAt ?? (isSameState ? getSettledAt(session) : stamp);
-  // An unconfirmed count is only a default, so it follows a corrected time of cancelling.
-  const keepsCount =
-    isSameState && (session.outcome !== "needsCheck" || result.settledAt === undefined);
+  const defaultCount = getDefaultAppliedCount(session, state, settledAt);
+  // An unconfirmed count is only a default, so it follows a time corrected across the deadline.
+  const isSameDefault =
+    defaultCount === getDefaultAppliedCount(session, state, getSettledAt(session));
+  const keepsCount = isSameState && (session.outcome !== "needsCheck" || isSameDefault);
   return {
     settledAt,
-    appliedCount:
-      result.appliedCount ??
-      (keepsCount ? session.appliedCount : getDefaultAppliedCount(session, state, settledAt)),
+    appliedCount: result.appliedCount ?? (keepsCount ? session.appliedCount : defaultCount),
     outcome: result.outcome ?? (isSameState ? session.outcome : getDefaultOutcome(state)),
   };
 }

@@ -43,3 +43,12 @@ test("settling a settled session changes nothing", () => {
     ),
   ).toBe(ledger);
 });
+
+test("a walk-in at 23:59 stays on its day", () => {
+  const { sessions } = applyUpdates(
+    buildLedger(),
+    [addCheck(10), attendToday],
+    `${TODAY}T23:59:30.000`,
+  );
+  expect(sessions).toMatchObject([{ date: TODAY, startTime: "23:59" }]);
+});

@@ -6,6 +6,8 @@ import type { CalendarDate, LocalDateTime } from "@/types/primitives";
 import type { Session } from "@/types/session";
 import {
   getDatePart,
+  getEarliest,
+  getEndOfDay,
   getMinuteDifference,
   getTimePart,
   shiftMinutes,
@@ -123,9 +125,8 @@ export function hasAttendedOn(ledger: PassLedger, date: CalendarDate): boolean {
 function getWalkInStart(ledger: PassLedger, now: LocalDateTime): LocalDateTime {
   const start = truncateToMinute(now);
   const lastCheck = getLastCheck(ledger.balanceChecks);
-  return lastCheck && truncateToMinute(lastCheck.checkedAt) === start
-    ? shiftMinutes(start, 1)
-    : start;
+  const isCheckMinute = lastCheck !== undefined && truncateToMinute(lastCheck.checkedAt) === start;
+  return isCheckMinute ? getEarliest(shiftMinutes(start, 1), getEndOfDay(getDatePart(now))) : start;
 }
 
 /** Settles today's booking nearest to now, or adds an attended session. Idempotent within a day. */

@@ -124,9 +124,10 @@ export function createFormatter(locale: LocaleInfo): Formatter {
       return getFormat(currency).format(amount);
     },
     formatDate(date, referenceDate) {
-      return referenceDate && isYearImplied(date, referenceDate)
-        ? formatMonthDay(date)
-        : formatFullDate(date);
+      const format =
+        referenceDate && isYearImplied(date, referenceDate) ? formatMonthDay : formatFullDate;
+      // An abbreviation such as "7. Jan." would double the period that ends a sentence.
+      return format(date).replace(/\.$/, "");
     },
     formatRelativeDateTime(dateTime, today) {
       const date = getDatePart(dateTime);
