@@ -35,11 +35,13 @@ module.exports = {
       borderRadius: { card: "16px", control: "12px" },
       maxWidth: { column: "600px" },
       keyframes: {
+        "double-tap": { "from, to": { visibility: "visible" } },
         "fade-in": { from: { opacity: 0 } },
         "rise-in": { from: { transform: "translateY(8px)" } },
         "slide-in": { from: { transform: "translateY(160px)" } },
       },
       animation: {
+        "double-tap": "double-tap 300ms",
         "fade-in": "fade-in 150ms ease-out",
         "rise-in": "rise-in 180ms ease-out",
         "slide-in": "slide-in 220ms cubic-bezier(0.2, 0.8, 0.2, 1)",

@@ -129,3 +129,23 @@ test("a bonus that explains the center's higher figure counts once", async ({ pa
 
   await expectNoDispute(page, 11);
 });
+
+test("the browser's Back asks before it discards a changed sheet", async ({ page }) => {
+  await openPass(page, {}, "/");
+  await getVisible(page, "pass-card").click();
+  await pressButton(page, "Update confirmed balance");
+  await pressButton(page, "One less");
+  await page.evaluate(() => history.back());
+  await pressDialogButton(page, "Keep editing");
+
+  await expect(getField(page, "Confirmed balance")).toHaveValue("9");
+});
+
+test("a later save withdraws the Undo of an earlier one", async ({ page }) => {
+  await openPass(page);
+  await pressButton(page, "Attended today");
+  await pressButton(page, "Update confirmed balance");
+  await pressButton(page, "Save");
+
+  await expect(page.getByTestId("toast")).toBeHidden({ timeout: 2000 });
+});

@@ -1,6 +1,7 @@
 import { buildSession } from "@test/builders";
 
 import {
+  doubleTapButton,
   expectFigures,
   expectText,
   fillFields,
@@ -102,4 +103,29 @@ test("editing the note of a confirmed no-show does not bring the check back", as
   await pressButton(page, "Save");
 
   await expect(getVisible(page, "session-row")).toHaveText(/No-show-0.5Train was late$/);
+});
+
+test("a double tap on Save does not press the Undo that appears under it", async ({ page }) => {
+  await openPass(page, {}, NEW_SESSION_PATH);
+  await page.getByRole("switch", { name: "Repeat weekly" }).click();
+  await doubleTapButton(page, "Save");
+
+  await expectText(page, "10 sessions added");
+  await expectFigures(page, { ledger: 10, bookable: 0 });
+});
+
+test("an open form keeps a result that another tab logs", async ({ page, context }) => {
+  await openPass(
+    page,
+    { sessions: [buildSession({ id: "s1", date: "2027-01-06" })] },
+    "/session/s1",
+  );
+  await fillFields(page, { "Start time": "08:00" });
+  const otherTab = await context.newPage();
+  await otherTab.goto("/agenda");
+  await pressButton(otherTab, "Attended");
+  await expectText(page, "Applied count");
+  await pressButton(page, "Save");
+
+  await expect(getVisible(page, "session-row")).toContainText("8:00 AM · Attended");
 });

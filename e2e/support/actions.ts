@@ -84,3 +84,13 @@ export async function expectFigures(
     await expect(getVisible(scope, FIGURE_TEST_IDS[name])).toHaveText(String(expected));
   }
 }
+
+/** Taps twice at the right end of a button, as slowly as a thumb does. */
+export async function doubleTapButton(page: Page, name: string) {
+  const button = getButton(page, name).first();
+  const { width } = await button.boundingBox();
+  await button.click({ position: { x: width - 20, y: 10 } });
+  await page.waitForTimeout(80);
+  await page.mouse.down();
+  await page.mouse.up();
+}

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { useAppStore, useServices } from "@/context/AppContext";
+import { useAppStore, useOverlayStore, useServices } from "@/context/AppContext";
 import { type PassUpdate, undoLedgerChanges, updateLedgers } from "@/store/ledgerActions";
 import type { LedgerUpdate } from "@/types/appData";
 
@@ -16,6 +16,7 @@ interface LedgerCommit {
 
 export function useLedgerCommit(): LedgerCommit {
   const store = useAppStore();
+  const overlayStore = useOverlayStore();
   const { playSuccessHaptic } = useServices();
   const askCoverage = useCoverageQuestion();
   const runWrite = useWrite();
@@ -35,7 +36,9 @@ export function useLedgerCommit(): LedgerCommit {
 
       return runWrite(async () => {
         const changes = await updateLedgers(store, answeredUpdates);
-        if (undoMessage === undefined || changes.length === 0) return;
+        if (changes.length === 0) return;
+        // The Undo of an earlier commit would overwrite this one.
+        if (undoMessage === undefined) return overlayStore.setState({ toast: undefined });
         playSuccessHaptic();
         showToast({
           message: undoMessage,
@@ -52,5 +55,5 @@ export function useLedgerCommit(): LedgerCommit {
       commitUpdate: (passId, update, undoMessage) =>
         commitUpdates([{ passId, update }], undoMessage),
     };
-  }, [askCoverage, playSuccessHaptic, runWrite, showToast, store]);
+  }, [askCoverage, overlayStore, playSuccessHaptic, runWrite, showToast, store]);
 }

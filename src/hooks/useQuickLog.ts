@@ -1,5 +1,5 @@
 import uniq from "lodash/uniq";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useFormatter } from "@/context/AppContext";
 import { SESSION_STATE_LABELS } from "@/data/labels";
@@ -10,8 +10,6 @@ import type { Pass } from "@/types/pass";
 import type { AppliedCount, Session, SessionState } from "@/types/session";
 
 import { useLedgerCommit } from "./useLedgerCommit";
-
-const TAP_LOCK_MS = 350;
 
 /** A cancellation or no-show that waits for the user to say what the center deducted. */
 export interface PendingResult {
@@ -32,20 +30,12 @@ export interface QuickLogActions {
 interface QuickLog {
   actions: QuickLogActions;
   pendingResult: PendingResult | undefined;
-  isTapLocked: boolean;
 }
 
 export function useQuickLog(): QuickLog {
   const { commitUpdates } = useLedgerCommit();
   const { formatCount } = useFormatter();
   const [pendingResult, setPendingResult] = useState<PendingResult>();
-  const [isTapLocked, setIsTapLocked] = useState(false);
-
-  useEffect(() => {
-    if (!isTapLocked) return;
-    const timer = setTimeout(() => setIsTapLocked(false), TAP_LOCK_MS);
-    return () => clearTimeout(timer);
-  }, [isTapLocked]);
 
   const actions = useMemo((): QuickLogActions => {
     async function commitResult(
@@ -59,9 +49,7 @@ export function useQuickLog(): QuickLog {
         passId,
         update: (ledger, context) => applyResult(ledger, sessionIds, result, context),
       }));
-      if (!(await commitUpdates(updates, message))) return;
-      setIsTapLocked(true);
-      setPendingResult(undefined);
+      if (await commitUpdates(updates, message)) setPendingResult(undefined);
     }
 
     function logResult(pass: Pass, session: Session, result: SessionResult): Promise<void> {
@@ -98,5 +86,5 @@ export function useQuickLog(): QuickLog {
     };
   }, [commitUpdates, formatCount]);
 
-  return { actions, pendingResult, isTapLocked };
+  return { actions, pendingResult };
 }

@@ -2,7 +2,7 @@ import sortBy from "lodash/sortBy";
 import { useState } from "react";
 
 import { useServices } from "@/context/AppContext";
-import { deleteScenario, saveScenarios } from "@/ledger/planner";
+import { deleteScenario, MAX_SCENARIO_COUNT, saveScenarios } from "@/ledger/planner";
 import type { PassLedger } from "@/types/appData";
 import type { PlanScenario } from "@/types/planScenario";
 import type { CalendarDate } from "@/types/primitives";
@@ -46,7 +46,12 @@ export function useScenarios(ledger: PassLedger, today: CalendarDate): ScenarioE
 
   const isStored = (scenario: PlanScenario): boolean =>
     findById(ledger.planScenarios, scenario.id) !== undefined;
-  const merged = sortBy(upsertById(ledger.planScenarios, drafts), (scenario) => scenario.createdAt);
+  // An Undo or another tab can fill the last slot while a new draft is open.
+  const merged = sortBy(
+    upsertById(ledger.planScenarios, drafts),
+    (scenario) => scenario.createdAt,
+  ).slice(0, MAX_SCENARIO_COUNT);
+  const visibleDrafts = drafts.filter((draft) => merged.includes(draft));
   const selected = findById(merged, selectedId) ?? merged[0] ?? blankScenario;
   // Trying out days is the planner's main use, so only edits to a stored plan are guarded.
   useLeaveGuard(drafts.some(isStored));
@@ -59,7 +64,7 @@ export function useScenarios(ledger: PassLedger, today: CalendarDate): ScenarioE
   return {
     scenarios: merged.length > 0 ? merged : [blankScenario],
     selected,
-    drafts,
+    drafts: visibleDrafts,
     canDelete: merged.length > 1 || isStored(selected),
     selectScenario,
     addScenario: () => putDraft(createBlankScenario()),
@@ -75,7 +80,9 @@ export function useScenarios(ledger: PassLedger, today: CalendarDate): ScenarioE
       if (isDeleted) setDrafts(removeById(drafts, [selected.id]));
     },
     async saveDrafts() {
-      const isSaved = await commitUpdate(passId, (current) => saveScenarios(current, drafts));
+      const isSaved = await commitUpdate(passId, (current) =>
+        saveScenarios(current, visibleDrafts),
+      );
       if (isSaved) setDrafts([]);
       return isSaved;
     },

@@ -9,14 +9,22 @@ import {
 } from "react-hook-form";
 import type { GenericSchema } from "valibot";
 
+interface Options {
+  /** Updates the untouched fields when `defaultValues` change, as after a save in another tab. */
+  followsDefaults?: boolean;
+}
+
 /** Creates a form whose `schema` validates the typed `Input` and converts it to `Output`. */
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: GenericSchema<Input, Output>,
   defaultValues: NoInfer<Input>,
+  { followsDefaults }: Options = {},
 ): UseFormReturn<Input, unknown, Output> {
   return useForm({
     resolver: standardSchemaResolver(schema),
     defaultValues: defaultValues as DefaultValues<Input>,
+    values: followsDefaults ? defaultValues : undefined,
+    resetOptions: { keepDirtyValues: true },
   });
 }
 

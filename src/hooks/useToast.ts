@@ -1,3 +1,4 @@
+import uniqueId from "lodash/uniqueId";
 import { useCallback } from "react";
 
 import { useOverlayStore } from "@/context/AppContext";
@@ -5,5 +6,8 @@ import type { Toast } from "@/store/overlayStore";
 
 export function useToast(): (toast: Toast) => void {
   const overlayStore = useOverlayStore();
-  return useCallback((toast) => overlayStore.setState({ toast }), [overlayStore]);
+  return useCallback(
+    (toast) => overlayStore.setState({ toast: { ...toast, id: uniqueId() } }),
+    [overlayStore],
+  );
 }

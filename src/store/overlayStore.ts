@@ -24,7 +24,7 @@ export interface OpenDialog extends DialogRequest<unknown> {
 }
 
 export interface OverlayState {
-  toast?: Toast;
+  toast?: Toast & { id: string };
   dialog?: OpenDialog;
   /** Active overlay hosts in activation order. Only the last one renders the toast and dialog. */
   hostIds: readonly string[];

@@ -5,14 +5,24 @@ import * as v from "valibot";
 
 import { getBalanceWarning } from "@/components/pass/passText";
 import { FieldRow } from "@/components/ui/Field";
-import { FormCountStepper, FormPickerField, FormSwitch } from "@/components/ui/FormFields";
+import {
+  FormCountStepper,
+  FormPickerField,
+  FormSwitch,
+  FormTextField,
+} from "@/components/ui/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { PickerField } from "@/components/ui/PickerField";
 import { useFormatter } from "@/context/AppContext";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
 import { useFormValues, useSchemaForm } from "@/hooks/useSchemaForm";
 import { previewCheck } from "@/ledger/checkPreview";
-import { deleteCheck, saveCheck } from "@/ledger/checkUpdates";
+import {
+  type CheckInput,
+  deleteCheck,
+  getConfirmedBalance,
+  saveCheck,
+} from "@/ledger/checkUpdates";
 import { summarizePass } from "@/ledger/summary";
 import { getTimePart } from "@/utils/calendar";
 
@@ -47,6 +57,10 @@ export function BalanceSheet({ onClose, ...formContext }: Props): ReactNode {
   const parsed = v.safeParse(schema, values);
   const preview = parsed.success ? previewCheck(ledger, check?.id, parsed.output, now) : undefined;
   const bookingCount = countAddBack(values, formContext);
+
+  function describeSum(input: CheckInput): string {
+    return `${formatCount(input.quotedBalance)} + ${input.addedBackCount} booked = ${formatCount(getConfirmedBalance(input))}`;
+  }
 
   return (
     <FormSheet
@@ -88,11 +102,17 @@ export function BalanceSheet({ onClose, ...formContext }: Props): ReactNode {
           control={control}
           name="isNetOfBookings"
           label={`My ${bookingCount === 1 ? "upcoming booking is" : `${bookingCount} upcoming bookings are`} already taken off this figure`}
-          description={
-            preview && values.isNetOfBookings
-              ? `${formatCount(preview.confirmedBalance - bookingCount)} + ${bookingCount} booked = ${formatCount(preview.confirmedBalance)}`
-              : undefined
-          }
+          onChanged={() => form.resetField("addedBackCount")}
+        />
+      )}
+      {bookingCount > 0 && values.isNetOfBookings && (
+        <FormTextField
+          control={control}
+          name="addedBackCount"
+          label="Bookings taken off"
+          inputMode="numeric"
+          placeholder={String(bookingCount)}
+          hint={parsed.success ? describeSum(parsed.output) : undefined}
         />
       )}
       <View aria-live="polite">{preview && <CheckPreviewNotice preview={preview} />}</View>

@@ -13,7 +13,9 @@ import type { BalanceCheck } from "@/types/balanceCheck";
 import { type LocalDateTime, MAX_COUNT } from "@/types/primitives";
 import { combineDateTime, getDatePart, getTimePart } from "@/utils/calendar";
 import {
+  allowBlank,
   countInputSchema,
+  createIntegerInputSchema,
   createPastDateSchema,
   FUTURE_MESSAGE,
   timeInputSchema,
@@ -26,6 +28,8 @@ export interface CheckFormValues {
   /** `null` until the user picks a time. */
   time: string | null;
   isNetOfBookings: boolean;
+  /** Blank means the result of `countAddBack`. */
+  addedBackCount: string;
 }
 
 export interface CheckFormContext {
@@ -66,6 +70,7 @@ export function createCheckFormSchema(
       date: createPastDateSchema(getDatePart(now)),
       time: v.nullable(timeInputSchema),
       isNetOfBookings: v.boolean(),
+      addedBackCount: allowBlank(createIntegerInputSchema(0, MAX_COUNT)),
     }),
     v.forward(
       v.check((values) => {
@@ -76,7 +81,7 @@ export function createCheckFormSchema(
     ),
     v.transform((values): CheckInput => {
       const bookingCount = countAddBack(values, context);
-      const addedBackCount = values.isNetOfBookings ? bookingCount : 0;
+      const addedBackCount = values.isNetOfBookings ? (values.addedBackCount ?? bookingCount) : 0;
       return {
         quotedBalance: values.quotedBalance,
         checkedAt: resolveCheckedAt(values, context),
@@ -111,5 +116,6 @@ export function getCheckFormDefaults(
     date: check?.checkedOn ?? getDatePart(now),
     time: null,
     isNetOfBookings,
+    addedBackCount: "",
   };
 }

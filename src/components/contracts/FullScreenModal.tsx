@@ -45,9 +45,7 @@ export function FullScreenModal({
         </View>
         <View className="flex-1 overflow-hidden bg-well">
           {children}
-          <View className="absolute inset-x-0 bottom-0">
-            <OverlayHost />
-          </View>
+          <OverlayHost className="absolute inset-x-0 bottom-0" />
         </View>
         <View className="w-full max-w-column gap-2 self-center px-gutter py-3">{footer}</View>
       </View>

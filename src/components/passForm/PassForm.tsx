@@ -59,7 +59,9 @@ export function PassForm({
   children,
 }: Props): ReactNode {
   const { locale, formatDate } = useFormatter();
-  const form = useSchemaForm(createPassFormSchema(today, locale.decimalSeparator), defaultValues);
+  const form = useSchemaForm(createPassFormSchema(today, locale.decimalSeparator), defaultValues, {
+    followsDefaults: ledger !== undefined,
+  });
   const { control, formState } = form;
   const kind = useWatch({ control, name: "kind" });
   const { fills, applyFindings, clearFills } = useContractFills(form, defaultValues);

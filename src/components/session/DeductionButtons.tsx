@@ -1,4 +1,4 @@
-import { type ReactNode, use } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -6,15 +6,12 @@ import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
 import { type AppliedCount, appliedCountSchema } from "@/types/session";
 
-import { TapLockContext } from "./TapLockContext";
-
 interface Props {
   expectedCount?: AppliedCount;
   onSelect: (appliedCount: AppliedCount) => void;
 }
 
 export function DeductionButtons({ expectedCount, onSelect }: Props): ReactNode {
-  const isLocked = use(TapLockContext);
   const { formatCount } = useFormatter();
   return (
     <View
@@ -30,7 +27,6 @@ export function DeductionButtons({ expectedCount, onSelect }: Props): ReactNode 
           <Button
             key={count}
             isCompact
-            isBusy={isLocked}
             className="grow"
             variant={count === expectedCount ? "primary" : "secondary"}
             label={formatCount(count)}

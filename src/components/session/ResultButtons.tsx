@@ -1,11 +1,9 @@
-import { type ReactNode, use } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { SESSION_STATE_LABELS } from "@/data/labels";
 import type { SessionState } from "@/types/session";
-
-import { TapLockContext } from "./TapLockContext";
 
 const RESULT_STATES: SessionState[] = ["attended", "cancelled", "noShow"];
 
@@ -15,7 +13,6 @@ interface Props {
 }
 
 export function ResultButtons({ canConfirmBooking, onSelect }: Props): ReactNode {
-  const isLocked = use(TapLockContext);
   const states: SessionState[] = canConfirmBooking
     ? [...RESULT_STATES, "confirmed"]
     : RESULT_STATES;
@@ -25,7 +22,6 @@ export function ResultButtons({ canConfirmBooking, onSelect }: Props): ReactNode
         <Button
           key={state}
           isCompact
-          isBusy={isLocked}
           className="grow"
           variant={state === "attended" ? "primary" : "secondary"}
           label={SESSION_STATE_LABELS[state]}

@@ -13,7 +13,6 @@ import type { Session } from "@/types/session";
 import { DeductionSheet } from "./DeductionSheet";
 import { SessionRow } from "./SessionRow";
 import type { SessionSummaryProps } from "./SessionSummary";
-import { TapLockContext } from "./TapLockContext";
 
 const GROUP_TITLES: Record<SessionGroup, string> = {
   unlogged: "How did it go?",
@@ -35,7 +34,7 @@ interface Props extends Pick<SessionSummaryProps, "scope" | "now"> {
 
 /** A virtualized list of sessions in sections, with one-tap logging. */
 export function SessionList({ scope, now, ledgers, sections, header, empty }: Props): ReactNode {
-  const { actions, pendingResult, isTapLocked } = useQuickLog();
+  const { actions, pendingResult } = useQuickLog();
 
   function getTitle(section: ListSection): string {
     if ("title" in section) return section.title;
@@ -77,7 +76,7 @@ export function SessionList({ scope, now, ledgers, sections, header, empty }: Pr
   }
 
   return (
-    <TapLockContext value={isTapLocked}>
+    <>
       <VirtualList
         items={sections.flatMap((section) => [section, ...section.sessions])}
         getKey={(item) => ("sessions" in item ? `section:${getTitle(item)}` : item.id)}
@@ -96,6 +95,6 @@ export function SessionList({ scope, now, ledgers, sections, header, empty }: Pr
           onClose={actions.dismissPendingResult}
         />
       )}
-    </TapLockContext>
+    </>
   );
 }

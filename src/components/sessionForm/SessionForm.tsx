@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useWatch } from "react-hook-form";
 
 import { Button } from "@/components/ui/Button";
@@ -35,8 +35,11 @@ interface Props extends SessionFormContext {
 
 export function SessionForm({ data, onDone, ...formContext }: Props): ReactNode {
   const { ledger, session } = formContext;
-  const [defaultValues] = useState(() => getSessionFormDefaults(formContext));
-  const form = useSchemaForm(createSessionFormSchema(formContext), defaultValues);
+  const form = useSchemaForm(
+    createSessionFormSchema(formContext),
+    getSessionFormDefaults(formContext),
+    { followsDefaults: session !== undefined },
+  );
   const { control, formState, setValue } = form;
   const isSettled = isSettledState(useWatch({ control, name: "state" }));
   const allowLeave = useLeaveGuard(formState.isDirty);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useSubmit } from "@/hooks/useSubmit";
 
 import { Button } from "./Button";
@@ -25,6 +26,7 @@ export function FormSheet<Input extends FieldValues, Output>({
 }: Props<Input, Output>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const confirmDiscard = useDiscardConfirmation();
+  useLeaveGuard(isDirty);
 
   async function closeIf(condition: Promise<boolean>): Promise<boolean> {
     const shouldClose = await condition;

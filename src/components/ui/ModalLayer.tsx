@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Modal, Pressable } from "react-native";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { ThemeView } from "./ThemeView";
 
 export interface ModalLayerProps {
@@ -27,6 +28,7 @@ export function ModalLayer({ label, className, onClose, children }: ModalLayerPr
       <ThemeView className={`flex-1 ${className}`}>
         <Pressable accessible={false} onPress={onClose} className="absolute inset-0 bg-black/50" />
         {children}
+        <DoubleTapGuard />
       </ThemeView>
     </Modal>
   );

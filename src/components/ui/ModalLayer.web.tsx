@@ -1,6 +1,7 @@
 import { type ReactNode, type SyntheticEvent, useLayoutEffect, useRef } from "react";
 import { createPortal } from "react-dom";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import type { ModalLayerProps } from "./ModalLayer";
 import { ThemeView } from "./ThemeView";
 
@@ -34,6 +35,7 @@ export function ModalLayer({ label, className, onClose, children }: ModalLayerPr
           className="absolute inset-0 bg-black/50 motion-safe:animate-fade-in"
         />
         {children}
+        <DoubleTapGuard />
       </ThemeView>
     </dialog>,
     document.body,

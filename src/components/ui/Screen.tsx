@@ -45,7 +45,7 @@ export function Screen({ footer, children, ...titleBarProps }: ScreenProps): Rea
         <TitleBar {...titleBarProps} />
         <View className="flex-1">
           {/* Precedes `children`, so that a sheet among them mounts its host later. */}
-          <View className="absolute inset-x-0 bottom-0 z-10">{isFocused && <OverlayHost />}</View>
+          {isFocused && <OverlayHost className="absolute inset-x-0 bottom-0 z-10" />}
           {children}
         </View>
         {footer && <View className="gap-2 px-gutter pb-3 pt-2">{footer}</View>}
