@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { Image, type ImageStyle, type LayoutRectangle, View } from "react-native";
+import { Image, type ImageStyle, type LayoutRectangle, Platform, View } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
@@ -8,6 +8,8 @@ import type { ContractFile, Rotation } from "@/types/contractFile";
 
 import { FAILURE_MESSAGES } from "./contractText";
 
+/** Android throws when it draws a bitmap over 100 MB, at 4 bytes per pixel. */
+const MAX_FULL_SIZE_PIXELS = 20_000_000;
 const DECODING_MESSAGE = "This image can't be shown here. Share it to open it in another app.";
 
 /** Returns the style of an image that fills `frame` once it is rotated. */
@@ -31,6 +33,7 @@ export function ContractImage({ file, isThumbnail }: Props): ReactNode {
   const [uri, setUri] = useState<string>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const [frame, setFrame] = useState<LayoutRectangle>();
+  const [pageResizeMethod, setPageResizeMethod] = useState<"scale" | "none">("scale");
 
   useEffect(() => {
     const reportMissingFile = (): void => setErrorMessage(FAILURE_MESSAGES.missingFile);
@@ -38,6 +41,14 @@ export function ContractImage({ file, isThumbnail }: Props): ReactNode {
       .getFileUri(file.uri)
       .then((fileUri) => (fileUri ? setUri(fileUri) : reportMissingFile()), reportMissingFile);
   }, [file.uri, fileStore]);
+
+  // Except under "none", Android decodes at about 2,048 px, which blurs a zoomed page.
+  useEffect(() => {
+    if (uri === undefined || isThumbnail || Platform.OS !== "android") return;
+    Image.getSize(uri, (width, height) =>
+      setPageResizeMethod(width * height <= MAX_FULL_SIZE_PIXELS ? "none" : "scale"),
+    );
+  }, [isThumbnail, uri]);
 
   if (errorMessage !== undefined) {
     return isThumbnail ? (
@@ -58,8 +69,7 @@ export function ContractImage({ file, isThumbnail }: Props): ReactNode {
           aria-label={isThumbnail ? undefined : "The contract page"}
           source={{ uri }}
           resizeMode={isThumbnail ? "cover" : "contain"}
-          // Android would otherwise decode at the view's size, which blurs a zoomed page.
-          resizeMethod={isThumbnail ? "resize" : "scale"}
+          resizeMethod={isThumbnail ? "resize" : pageResizeMethod}
           style={getRotatedStyle(frame, file.rotationDeg)}
           onError={() => setErrorMessage(DECODING_MESSAGE)}
         />
