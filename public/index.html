@@ -41,5 +41,14 @@
   <body>
     <noscript>Punchbook needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // The first use of each blocks on loading its data. Here that overlaps with fetching the bundle.
+      new Intl.DateTimeFormat(undefined, { weekday: "long", timeZone: "UTC" }).format();
+      try {
+        localStorage.key(0);
+      } catch {
+        /* The app reports blocked storage. */
+      }
+    </script>
   </body>
 </html>

@@ -1,5 +1,5 @@
 import groupBy from "lodash/groupBy";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 
 import { AddToCalendarButton } from "@/components/agenda/AddToCalendarButton";
 import { AgendaMonth } from "@/components/agenda/AgendaMonth";
@@ -17,7 +17,7 @@ import { sortByStart } from "@/ledger/sessionStatus";
 import type { CalendarDate } from "@/types/primitives";
 import { getDatePart } from "@/utils/calendar";
 
-export default function AgendaRoute(): ReactNode {
+function AgendaRoute(): ReactNode {
   const { data, now } = useScreenState();
   const { formatLongDate } = useFormatter();
   const [ledgers, holderSelection] = useHolderFilter(data.ledgers);
@@ -96,3 +96,5 @@ export default function AgendaRoute(): ReactNode {
     </Screen>
   );
 }
+
+export default memo(AgendaRoute);

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { EmptyPassList } from "@/components/pass/EmptyPassList";
@@ -15,7 +15,7 @@ import { VirtualList } from "@/components/ui/VirtualList";
 import { useFormatter } from "@/context/AppContext";
 import { useHolderFilter } from "@/hooks/useHolderFilter";
 import { useScreenState } from "@/hooks/useScreenState";
-import { filterPasses, type PassFilter } from "@/ledger/passList";
+import { filterLedgers, type PassFilter } from "@/ledger/passList";
 import { summarizePass } from "@/ledger/summary";
 import { getDatePart } from "@/utils/calendar";
 
@@ -25,12 +25,12 @@ const FILTER_OPTIONS = toOptions<PassFilter>({
   archived: "Archived",
 });
 
-export default function PassListRoute(): ReactNode {
+function PassListRoute(): ReactNode {
   const { data, now, damage } = useScreenState();
   const { formatLongDate } = useFormatter();
   const [filter, setFilter] = useState<PassFilter>("active");
   const [ledgers, holderSelection] = useHolderFilter(data.ledgers);
-  const summaries = ledgers.map((ledger) => summarizePass(ledger, now));
+  const today = getDatePart(now);
   const hasPasses = data.ledgers.size > 0;
 
   const actions = (
@@ -66,11 +66,11 @@ export default function PassListRoute(): ReactNode {
   );
 
   return (
-    <Screen title="Punchbook" overline={formatLongDate(getDatePart(now))} actions={actions}>
+    <Screen title="Punchbook" overline={formatLongDate(today)} actions={actions}>
       <VirtualList
-        items={filterPasses(summaries, filter)}
-        getKey={(summary) => summary.pass.id}
-        renderItem={(summary) => <PassCard summary={summary} />}
+        items={filterLedgers(ledgers, filter, today)}
+        getKey={({ pass }) => pass.id}
+        renderItem={(ledger) => <PassCard summary={summarizePass(ledger, now)} />}
         initialItemCount={3}
         header={header}
         empty={
@@ -80,3 +80,5 @@ export default function PassListRoute(): ReactNode {
     </Screen>
   );
 }
+
+export default memo(PassListRoute);

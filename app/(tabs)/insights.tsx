@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import orderBy from "lodash/orderBy";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { InsightsOverview } from "@/components/insights/InsightsOverview";
 import { VisitCostRow } from "@/components/insights/VisitCostRow";
@@ -14,7 +14,7 @@ import { useHolderFilter } from "@/hooks/useHolderFilter";
 import { useScreenState } from "@/hooks/useScreenState";
 import { getDatePart } from "@/utils/calendar";
 
-export default function InsightsRoute(): ReactNode {
+function InsightsRoute(): ReactNode {
   const { data, now } = useScreenState();
   const { formatLongDate } = useFormatter();
   const [ledgers, holderSelection] = useHolderFilter(data.ledgers);
@@ -57,3 +57,5 @@ export default function InsightsRoute(): ReactNode {
     </Screen>
   );
 }
+
+export default memo(InsightsRoute);

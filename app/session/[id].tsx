@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 
 import { SessionForm } from "@/components/sessionForm/SessionForm";
 import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
-import { useScreenState } from "@/hooks/useScreenState";
+import { useFormScreenState } from "@/hooks/useScreenState";
 import { findById } from "@/utils/records";
 
 export default function EditSessionRoute(): ReactNode {
   const { id, from } = useLocalSearchParams<{ id: string; from?: "agenda" }>();
-  const { data, now } = useScreenState();
+  const { data, now } = useFormScreenState();
   const ledger = [...data.ledgers.values()].find(({ sessions }) => findById(sessions, id));
   if (!ledger) return <NotFoundScreen subject="session" />;
 

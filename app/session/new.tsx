@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 
 import { SessionForm } from "@/components/sessionForm/SessionForm";
 import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
-import { useScreenState } from "@/hooks/useScreenState";
+import { useFormScreenState } from "@/hooks/useScreenState";
 
 export default function NewSessionRoute(): ReactNode {
   const { passId } = useLocalSearchParams<{ passId: string }>();
-  const { data, now } = useScreenState();
+  const { data, now } = useFormScreenState();
   const ledger = data.ledgers.get(passId);
   if (!ledger) return <NotFoundScreen subject="pass" />;
   return (

@@ -1,11 +1,18 @@
+import type { ReactNode } from "react";
+
 import { useClockTick } from "@/hooks/useClockTick";
+import { useIsIdle } from "@/hooks/useIsIdle";
 import { useRecognitionQueue } from "@/hooks/useRecognitionQueue";
 import { useReminders } from "@/hooks/useReminders";
 
-/** Runs the work that belongs to no screen. Mount it once the stored data has loaded. */
-export function BackgroundTasks(): null {
-  useClockTick();
+function IdleTasks(): null {
   useReminders();
   useRecognitionQueue();
   return null;
+}
+
+/** Runs the work that belongs to no screen, without delaying the first one. */
+export function BackgroundTasks(): ReactNode {
+  useClockTick();
+  return useIsIdle() && <IdleTasks />;
 }

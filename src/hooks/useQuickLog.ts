@@ -6,22 +6,22 @@ import { SESSION_STATE_LABELS } from "@/data/labels";
 import { getDefaultOutcome, type SessionResult } from "@/ledger/sessionTransitions";
 import { recordResult, settleSessions } from "@/ledger/sessionUpdates";
 import type { PassUpdate } from "@/store/ledgerActions";
-import type { Pass } from "@/types/pass";
+import type { PassLabel } from "@/types/pass";
 import type { AppliedCount, Session, SessionState } from "@/types/session";
 
 import { useLedgerCommit } from "./useLedgerCommit";
 
 /** A cancellation or no-show that waits for the user to say what the center deducted. */
 export interface PendingResult {
-  pass: Pass;
+  pass: PassLabel;
   session: Session;
   state: SessionState;
 }
 
 /** Referentially stable, so that memoized rows can take it as a prop. */
 export interface QuickLogActions {
-  logState(pass: Pass, session: Session, state: SessionState): void;
-  logResult(pass: Pass, session: Session, result: SessionResult): Promise<void>;
+  logState(pass: PassLabel, session: Session, state: SessionState): void;
+  logResult(pass: PassLabel, session: Session, result: SessionResult): Promise<void>;
   logAllAttended(sessions: readonly Session[]): void;
   confirmDeduction(session: Session, appliedCount: AppliedCount): void;
   dismissPendingResult(): void;
@@ -52,7 +52,7 @@ export function useQuickLog(): QuickLog {
       if (await commitUpdates(updates, message)) setPendingResult(undefined);
     }
 
-    function logResult(pass: Pass, session: Session, result: SessionResult): Promise<void> {
+    function logResult(pass: PassLabel, session: Session, result: SessionResult): Promise<void> {
       return commitResult(
         [session],
         settleSessions,

@@ -8,7 +8,6 @@ import type { PlanScenario } from "@/types/planScenario";
 import type { CalendarDate } from "@/types/primitives";
 import { findById, removeById, upsertById } from "@/utils/records";
 
-import { useLeaveGuard } from "./useLeaveGuard";
 import { useLedgerCommit } from "./useLedgerCommit";
 
 interface ScenarioEditor {
@@ -17,6 +16,8 @@ interface ScenarioEditor {
   selected: PlanScenario;
   drafts: readonly PlanScenario[];
   canDelete: boolean;
+  /** True if a stored scenario has unsaved edits. A new one is only a trial until it is saved. */
+  hasUnsavedEdits: boolean;
   selectScenario(scenarioId: string): void;
   addScenario(): void;
   changeSelected(changes: Partial<PlanScenario>): void;
@@ -53,8 +54,6 @@ export function useScenarios(ledger: PassLedger, today: CalendarDate): ScenarioE
   ).slice(0, MAX_SCENARIO_COUNT);
   const visibleDrafts = drafts.filter((draft) => merged.includes(draft));
   const selected = findById(merged, selectedId) ?? merged[0] ?? blankScenario;
-  // Trying out days is the planner's main use, so only edits to a stored plan are guarded.
-  useLeaveGuard(drafts.some(isStored));
 
   function putDraft(scenario: PlanScenario): void {
     setDrafts(upsertById(drafts, [scenario]));
@@ -66,6 +65,7 @@ export function useScenarios(ledger: PassLedger, today: CalendarDate): ScenarioE
     selected,
     drafts: visibleDrafts,
     canDelete: merged.length > 1 || isStored(selected),
+    hasUnsavedEdits: drafts.some(isStored),
     selectScenario,
     addScenario: () => putDraft(createBlankScenario()),
     changeSelected: (changes) => putDraft({ ...selected, ...changes }),

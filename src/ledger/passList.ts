@@ -1,16 +1,27 @@
 import sortBy from "lodash/sortBy";
 
-import type { PassSummary } from "./summary";
+import type { PassLedger } from "@/types/appData";
+import type { Pass } from "@/types/pass";
+import type { CalendarDate } from "@/types/primitives";
+
+import { getValidity } from "./validity";
 
 export type PassFilter = "active" | "expired" | "archived";
 
-function getPassFilter({ pass, validity }: PassSummary): PassFilter {
+function getPassFilter(pass: Pass, today: CalendarDate): PassFilter {
   if (pass.archived) return "archived";
-  return validity.status === "expired" ? "expired" : "active";
+  return getValidity(pass, today).status === "expired" ? "expired" : "active";
 }
 
-/** Returns the matching passes, with the expiry nearest to today first. */
-export function filterPasses(summaries: readonly PassSummary[], filter: PassFilter): PassSummary[] {
-  const matches = summaries.filter((summary) => getPassFilter(summary) === filter);
-  return sortBy(matches, [({ validity }) => Math.abs(validity.daysLeft), ({ pass }) => pass.name]);
+/** Returns the matching ledgers, with the expiry nearest to `today` first. */
+export function filterLedgers(
+  ledgers: readonly PassLedger[],
+  filter: PassFilter,
+  today: CalendarDate,
+): PassLedger[] {
+  const matches = ledgers.filter(({ pass }) => getPassFilter(pass, today) === filter);
+  return sortBy(matches, [
+    ({ pass }) => Math.abs(getValidity(pass, today).daysLeft),
+    ({ pass }) => pass.name,
+  ]);
 }

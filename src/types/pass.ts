@@ -97,3 +97,7 @@ export const passSchema = v.pipe(
   ),
 );
 export type Pass = v.InferOutput<typeof passSchema>;
+
+export const PASS_LABEL_KEYS = ["name", "kind", "holderName", "centerLabel"] as const;
+/** The fields that identify a pass beside one of its sessions. */
+export type PassLabel = Pick<Pass, (typeof PASS_LABEL_KEYS)[number]>;

@@ -14,17 +14,18 @@ export type LocalDateTime = string;
 /** ISO 8601 instant in UTC, for bookkeeping fields. No figure depends on one. */
 export type UtcTimestamp = string;
 
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
-const DATE_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,3})?)?$/;
+const DATE_SOURCE = /\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])/.source;
+const TIME_SOURCE = /([01]\d|2[0-3]):[0-5]\d/.source;
+const SECONDS_SOURCE = /(:[0-5]\d(\.\d{1,3})?)?/.source;
+const DATE_PATTERN = new RegExp(`^${DATE_SOURCE}$`);
+const TIME_PATTERN = new RegExp(`^${TIME_SOURCE}$`);
+const DATE_TIME_PATTERN = new RegExp(`^${DATE_SOURCE}T${TIME_SOURCE}${SECONDS_SOURCE}$`);
 const DATE_TIME_PADDING = "0000-00-00T00:00:00.000";
 
+/** Expects a `text` that matches `DATE_SOURCE`. Every month has 28 days, which saves most `Date`s. */
 function startsWithExistingDate(text: string): boolean {
-  return isExists(
-    Number(text.slice(0, 4)),
-    Number(text.slice(5, 7)) - 1,
-    Number(text.slice(8, 10)),
-  );
+  const day = Number(text.slice(8, 10));
+  return day <= 28 || isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
 }
 
 export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,128}$/));

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ComponentType, ReactNode } from "react";
+import { type ComponentType, memo, type ReactNode } from "react";
 
 import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
 import { useScreenState } from "@/hooks/useScreenState";
@@ -17,12 +17,15 @@ export function createPassRoute(
   PassScreen: ComponentType<LedgerProps>,
   { requiredKind }: { requiredKind?: PassKind } = {},
 ): ComponentType {
+  // The router re-renders every mounted route on each navigation.
+  const MemoizedScreen = memo(PassScreen);
+
   return function PassRoute(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
     const { data, now } = useScreenState();
     const ledger = data.ledgers.get(id);
     if (!ledger) return <NotFoundScreen subject="pass" />;
     if (requiredKind && ledger.pass.kind !== requiredKind) return <NotFoundScreen subject="page" />;
-    return <PassScreen key={id} ledger={ledger} now={now} />;
+    return <MemoizedScreen key={id} ledger={ledger} now={now} />;
   };
 }

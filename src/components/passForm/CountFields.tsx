@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 
 import { getBalanceWarning } from "@/components/pass/passText";
 import { FieldRow } from "@/components/ui/Field";
@@ -19,7 +19,8 @@ interface Props {
 }
 
 export function CountFields({ form, today, isOpeningBalance }: Props): ReactNode {
-  const { control, formState } = form;
+  const { control } = form;
+  const formState = useFormState({ control });
   const formatter = useFormatter();
   const hasPickedDate = useRef(false);
   const [totalText, balanceText] = useWatch({ control, name: ["totalCount", "quotedBalance"] });

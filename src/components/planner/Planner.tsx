@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import type { LedgerProps } from "@/components/pass/createPassRoute";
 import { Button } from "@/components/ui/Button";
+import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { Notice } from "@/components/ui/Notice";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { useFormatter } from "@/context/AppContext";
@@ -115,6 +116,7 @@ export function Planner({ ledger, now }: LedgerProps): ReactNode {
           onPress={editor.deleteSelected}
         />
       )}
+      <LeaveGuard hasChanges={editor.hasUnsavedEdits} />
     </ScrollScreen>
   );
 }

@@ -1,12 +1,14 @@
 import { router } from "expo-router";
 import { memo, type ReactNode, useState } from "react";
 import { Pressable, View } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Swipeable } from "@/components/ui/Swipeable";
 import type { QuickLogActions } from "@/hooks/useQuickLog";
 import { isSettled, isUnlogged, needsCheck } from "@/ledger/sessionStatus";
+import { PASS_LABEL_KEYS } from "@/types/pass";
 
 import { DeductionButtons } from "./DeductionButtons";
 import { ResultButtons } from "./ResultButtons";
@@ -14,6 +16,14 @@ import { SessionSummary, type SessionSummaryProps } from "./SessionSummary";
 
 interface Props extends SessionSummaryProps {
   actions: QuickLogActions;
+}
+
+/** Every save replaces `pass` to update its stamps, which must not re-render every row. */
+function areRowPropsEqual(
+  { pass, ...props }: Props,
+  { pass: nextPass, ...nextProps }: Props,
+): boolean {
+  return shallow(props, nextProps) && PASS_LABEL_KEYS.every((key) => pass[key] === nextPass[key]);
 }
 
 export const SessionRow = memo(function SessionRow({ actions, ...summaryProps }: Props): ReactNode {
@@ -79,4 +89,4 @@ export const SessionRow = memo(function SessionRow({ actions, ...summaryProps }:
       {card}
     </Swipeable>
   );
-});
+}, areRowPropsEqual);

@@ -6,7 +6,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
 import { isSettled, isUpcoming, needsCheck } from "@/ledger/sessionStatus";
-import type { Pass } from "@/types/pass";
+import type { PassLabel } from "@/types/pass";
 import type { LocalDateTime } from "@/types/primitives";
 import type { Session } from "@/types/session";
 import { getDatePart } from "@/utils/calendar";
@@ -17,7 +17,7 @@ import { describeCancellation, getStatusLabel } from "./sessionText";
 export interface SessionSummaryProps {
   /** In the agenda, the title is the pass's name. */
   scope: "pass" | "agenda";
-  pass: Pass;
+  pass: PassLabel;
   session: Session;
   /** Whether the last balance check covers the session. */
   isCovered: boolean;

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useSubmit } from "@/hooks/useSubmit";
 
 import { Button } from "./Button";
+import { LeaveGuard } from "./LeaveGuard";
 import { Sheet, type SheetProps } from "./Sheet";
 
 interface Props<Input extends FieldValues, Output> extends Omit<SheetProps, "footer"> {
@@ -26,7 +26,6 @@ export function FormSheet<Input extends FieldValues, Output>({
 }: Props<Input, Output>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const confirmDiscard = useDiscardConfirmation();
-  useLeaveGuard(isDirty);
 
   async function closeIf(condition: Promise<boolean>): Promise<boolean> {
     const shouldClose = await condition;
@@ -51,6 +50,7 @@ export function FormSheet<Input extends FieldValues, Output>({
           onPress={() => closeIf(onDelete())}
         />
       )}
+      <LeaveGuard hasChanges={isDirty} />
     </Sheet>
   );
 }

@@ -31,7 +31,7 @@ export function VirtualList<Item>({
       ListEmptyComponent={empty}
       initialNumToRender={initialItemCount}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={4}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={SCROLL_CONTENT_CLASSES}
     />

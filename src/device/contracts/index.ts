@@ -1,18 +1,19 @@
+import once from "lodash/once";
+
 import type { ContractServices } from "@/types/services/contracts";
 
 import { camera } from "./camera";
 import { openDocument, openPdf } from "./documents";
-import { countPages, createTextRecognizer, type OpenDocument } from "./recognizer";
+import { countPages, createTextRecognizer } from "./recognizer";
 
-// The wrapper defers the evaluation of ./documents and its libraries to the first use.
-const openLazily: OpenDocument = (uri, options) => openDocument(uri, options);
-
+/** The wrappers defer the evaluation of the recognizer and its libraries to the first use. */
 export function createContractServices(): ContractServices {
+  const getRecognizer = once(() => createTextRecognizer(openDocument));
   return {
     camera,
-    textRecognizer: createTextRecognizer(openLazily),
+    textRecognizer: { recognize: (uri, options) => getRecognizer().recognize(uri, options) },
     documentReader: {
-      countPages: (uri, mime) => countPages(openLazily, uri, mime),
+      countPages: (uri, mime) => countPages(openDocument, uri, mime),
       openPdf: (uri) => openPdf(uri),
     },
   };

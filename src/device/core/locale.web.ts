@@ -1,4 +1,5 @@
 import countryToCurrency from "country-to-currency";
+import once from "lodash/once";
 
 import { DEFAULT_CURRENCY } from "@/data/defaults";
 import type { Weekday } from "@/types/primitives";
@@ -11,12 +12,21 @@ type BrowserLocale = Pick<Intl.Locale, "region"> & { getWeekInfo?: () => { first
 export function getLocaleInfo(): LocaleInfo {
   // Chromium on Linux can append a POSIX variant, such as `en-US@posix`, which Intl rejects.
   const languageTag = navigator.language.replace(/@.*/, "");
-  const locale: BrowserLocale = new Intl.Locale(languageTag).maximize();
+  const getLocale = once((): BrowserLocale => new Intl.Locale(languageTag).maximize());
+  const formatHalf = once(() => (0.5).toLocaleString(languageTag));
   const currencies: Record<string, string | undefined> = countryToCurrency;
+
+  // Getters, because the first screen needs none of these and loading their locale data is slow.
   return {
     languageTag,
-    firstWeekday: ((locale.getWeekInfo?.().firstDay ?? 1) % 7) as Weekday,
-    currency: currencies[locale.region ?? ""] ?? DEFAULT_CURRENCY,
-    decimalSeparator: (0.5).toLocaleString(languageTag).includes(",") ? "," : ".",
+    get firstWeekday() {
+      return ((getLocale().getWeekInfo?.().firstDay ?? 1) % 7) as Weekday;
+    },
+    get currency() {
+      return currencies[getLocale().region ?? ""] ?? DEFAULT_CURRENCY;
+    },
+    get decimalSeparator() {
+      return formatHalf().includes(",") ? "," : ".";
+    },
   };
 }
