@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 const LAYERS = ["components", "hooks", "context", "store", "db", "ledger", "device"];
 const FRAMEWORKS = ["react", "react-*", "expo", "expo-*", "zustand"];
@@ -55,6 +55,20 @@ module.exports = defineConfig([
     "**/expo-env.d.ts",
   ]),
   expoConfig,
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: [["builtin", "external"], "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@test/**", group: "external" }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: "asc", caseInsensitive: true },
+          "newlines-between": "always",
+        },
+      ],
+    },
+  },
   {
     files: ["**/*.{js,mjs}"],
     languageOptions: { globals: { __dirname: "readonly", Buffer: "readonly" } },

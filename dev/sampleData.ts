@@ -1,10 +1,9 @@
-import { buildAppData, buildCheck, buildLedger, buildSession } from "@test/builders";
-
-import { computeRuleDeadline } from "@/ledger/cancelRule";
+import { computeRuleDeadline } from "@/ledger/sessions/cancelRule";
 import type { AppData } from "@/types/appData";
 import type { CalendarDate } from "@/types/primitives";
 import type { Session } from "@/types/session";
 import { combineDateTime, shiftDays } from "@/utils/calendar";
+import { buildAppData, buildCheck, buildLedger, buildSession } from "@test/builders";
 
 const CANCEL_RULE = { type: "hoursBefore", hours: 24 } as const;
 const ATTENDED = { state: "attended" } as const;

@@ -9,17 +9,15 @@ import {
   getField,
   pressButton,
 } from "./support/actions";
+import { getContractPath, pickFiles } from "./support/contracts";
 import { openApp } from "./support/storage";
 import { expect, test } from "./support/test";
 
-const FIXTURE_DIRECTORY = "e2e/fixtures/contracts";
 const RECOGNITION_TIMEOUT_MS = 60_000;
 
 async function pickContract(page: Page, file) {
   await pressButton(page, "Fill in from a contract");
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Pick file");
-  await (await fileChooser).setFiles(file);
+  await pickFiles(page, file);
 }
 
 async function expectFilledValues(page: Page, valuesByLabel: Record<string, string>) {
@@ -33,7 +31,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("an English photo becomes a pass with its contract attached", async ({ page }) => {
-  await pickContract(page, `${FIXTURE_DIRECTORY}/en-pt-table.jpg`);
+  await pickContract(page, getContractPath("en-pt-table.jpg"));
   await expectFilledValues(page, {
     Name: "PT 20",
     Center: "Ironleaf Fitness",
@@ -52,7 +50,7 @@ test("an English photo becomes a pass with its contract attached", async ({ page
 });
 
 test("a Korean photo fills in the fields that were not typed", async ({ page }) => {
-  await pickContract(page, `${FIXTURE_DIRECTORY}/ko-pt-table.jpg`);
+  await pickContract(page, getContractPath("ko-pt-table.jpg"));
   await fillFields(page, { Center: "My gym" });
 
   await expectFilledValues(page, {

@@ -1,6 +1,5 @@
-import { readFile } from "node:fs/promises";
-
 import { buildAppData, buildLedger, buildSession, TODAY } from "@test/builders";
+import { readFile } from "node:fs/promises";
 
 import { expectNoAxeViolations } from "./support/accessibility";
 import {

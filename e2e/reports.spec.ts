@@ -1,8 +1,7 @@
-import { readFile } from "node:fs/promises";
-
 import type { Page } from "@playwright/test";
 import { buildAppData, buildLedger } from "@test/builders";
 import { buildDisputedLedger } from "@test/reportBuilders";
+import { readFile } from "node:fs/promises";
 
 import type { Pass } from "@/types/pass";
 

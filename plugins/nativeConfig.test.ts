@@ -1,11 +1,10 @@
 /** Generates the native projects in a temporary directory, which needs no SDK, and reads them. */
+import plist from "@expo/plist";
+import { XML } from "expo/config-plugins";
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
-
-import plist from "@expo/plist";
-import { XML } from "expo/config-plugins";
 
 import palette from "../src/data/palette.json";
 

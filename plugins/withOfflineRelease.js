@@ -1,7 +1,6 @@
+const { withDangerousMod } = require("expo/config-plugins");
 const fs = require("node:fs/promises");
 const path = require("node:path");
-
-const { withDangerousMod } = require("expo/config-plugins");
 
 // The meta-data entry, from expo-camera, makes Google Play download a barcode scanner.
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">

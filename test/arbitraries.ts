@@ -1,7 +1,7 @@
 /** fast-check generators. Dates cluster around `TODAY` so that records often share a day or time. */
 import * as fc from "fast-check";
 
-import { isSettledState } from "@/ledger/sessionStatus";
+import { isSettledState } from "@/ledger/sessions/sessionStatus";
 import { adjustmentReasonSchema } from "@/types/adjustment";
 import { weekdaySchema } from "@/types/primitives";
 import { appliedCountSchema, sessionStateSchema } from "@/types/session";
@@ -29,7 +29,7 @@ function createCountArbitrary(min: number, max: number) {
 
 export const timeArbitrary = fc.constantFrom("00:00", "02:30", "08:00", "12:00", "19:00", "23:59");
 
-export const pastDateTimeArbitrary = fc
+const pastDateTimeArbitrary = fc
   .tuple(createDateArbitrary(-30, 0), timeArbitrary)
   .map(([date, time]) => combineDateTime(date, time))
   .filter((dateTime) => dateTime <= NOW);

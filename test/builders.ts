@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from "@/data/defaults";
-import { isSettledState } from "@/ledger/sessionStatus";
+import { isSettledState } from "@/ledger/sessions/sessionStatus";
 import { applyLedgerUpdate, mirrorLastCheck } from "@/ledger/update";
 import type { Adjustment } from "@/types/adjustment";
 import type { AppData, LedgerUpdate, PassLedger, WriteContext } from "@/types/appData";

@@ -1,9 +1,9 @@
 /** Ledger updates as the screens issue them, for tests that replay what a user does. */
-import { answerCoverageQuestion, findCoverageQuestion } from "@/ledger/checkCoverage";
-import { saveCheck } from "@/ledger/checkUpdates";
-import type { PassInput, PassTerms } from "@/ledger/passUpdates";
-import type { SessionResult } from "@/ledger/sessionTransitions";
-import { recordResult, saveSession, type SessionInput } from "@/ledger/sessionUpdates";
+import { answerCoverageQuestion, findCoverageQuestion } from "@/ledger/balance/checkCoverage";
+import { saveCheck } from "@/ledger/balance/checkUpdates";
+import type { PassInput, PassTerms } from "@/ledger/passes/passUpdates";
+import type { SessionResult } from "@/ledger/sessions/sessionTransitions";
+import { recordResult, saveSession, type SessionInput } from "@/ledger/sessions/sessionUpdates";
 import { createUpdateContext } from "@/ledger/update";
 import type { LedgerUpdate, PassLedger } from "@/types/appData";
 

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8 } from "fflate";
 
-import { putSessions } from "@/ledger/sessionUpdates";
+import { putSessions } from "@/ledger/sessions/sessionUpdates";
 import type { AppStore } from "@/store/appStore";
 import { createBackup, previewRestore } from "@/store/backupActions";
 import { updateLedgers } from "@/store/ledgerActions";

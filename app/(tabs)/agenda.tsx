@@ -12,8 +12,8 @@ import { Screen } from "@/components/ui/Screen";
 import { useFormatter } from "@/context/AppContext";
 import { useHolderFilter } from "@/hooks/useHolderFilter";
 import { useScreenState } from "@/hooks/useScreenState";
-import { listAgendaSections } from "@/ledger/sessionGroups";
-import { sortByStart } from "@/ledger/sessionStatus";
+import { listAgendaSections } from "@/ledger/sessions/sessionGroups";
+import { sortByStart } from "@/ledger/sessions/sessionStatus";
 import type { CalendarDate } from "@/types/primitives";
 import { getDatePart } from "@/utils/calendar";
 

@@ -15,7 +15,7 @@ import { VirtualList } from "@/components/ui/VirtualList";
 import { useFormatter } from "@/context/AppContext";
 import { useHolderFilter } from "@/hooks/useHolderFilter";
 import { useScreenState } from "@/hooks/useScreenState";
-import { filterLedgers, type PassFilter } from "@/ledger/passList";
+import { filterLedgers, type PassFilter } from "@/ledger/passes/passList";
 import { summarizePass } from "@/ledger/summary";
 import { getDatePart } from "@/utils/calendar";
 

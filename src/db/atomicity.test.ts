@@ -1,3 +1,4 @@
+import { sessionArbitrary } from "@test/arbitraries";
 import { buildMinimalBackup, zipBackup } from "@test/backups";
 import { buildAppData, buildLedger, buildSession, NOW } from "@test/builders";
 import { createTestServices } from "@test/createTestServices";
@@ -7,9 +8,8 @@ import { buildStoredContract, type Device, openDevice, restoreBytes } from "@tes
 import { waitForMaintenance } from "@test/storedData";
 import * as fc from "fast-check";
 import { strToU8 } from "fflate";
-import { sessionArbitrary } from "@test/arbitraries";
 
-import { putSessions } from "@/ledger/sessionUpdates";
+import { putSessions } from "@/ledger/sessions/sessionUpdates";
 import { updateLedgers } from "@/store/ledgerActions";
 import { deletePass } from "@/store/passActions";
 import type { Session } from "@/types/session";

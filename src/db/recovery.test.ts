@@ -12,7 +12,7 @@ import { waitForMaintenance } from "@test/storedData";
 import * as fc from "fast-check";
 import { strFromU8, unzipSync } from "fflate";
 
-import { putSessions } from "@/ledger/sessionUpdates";
+import { putSessions } from "@/ledger/sessions/sessionUpdates";
 import { exportRawData } from "@/store/backupActions";
 import { updateLedgers } from "@/store/ledgerActions";
 import { updateSettings } from "@/store/settingsActions";

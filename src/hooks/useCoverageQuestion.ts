@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 
 import { useAppStore, useFormatter } from "@/context/AppContext";
-import { answerCoverageQuestion, findCoverageQuestion } from "@/ledger/checkCoverage";
+import { answerCoverageQuestion, findCoverageQuestion } from "@/ledger/balance/checkCoverage";
 import { createUpdateContext } from "@/ledger/update";
 import type { LedgerUpdate } from "@/types/appData";
 import { getDatePart } from "@/utils/calendar";

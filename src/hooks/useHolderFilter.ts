@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 
-import { filterByHolder, listHolderNames } from "@/ledger/holders";
+import { filterByHolder, listHolderNames } from "@/ledger/passes/holders";
 import type { AppData, PassLedger } from "@/types/appData";
 
 export interface HolderSelection {

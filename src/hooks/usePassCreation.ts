@@ -1,5 +1,5 @@
 import { useAppStore, useServices } from "@/context/AppContext";
-import type { PassInput } from "@/ledger/passUpdates";
+import type { PassInput } from "@/ledger/passes/passUpdates";
 import { addPass, type AddPassOptions } from "@/store/passActions";
 
 import { useWrite } from "./useWrite";

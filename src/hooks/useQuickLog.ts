@@ -3,8 +3,8 @@ import { useMemo, useState } from "react";
 
 import { useFormatter } from "@/context/AppContext";
 import { SESSION_STATE_LABELS } from "@/data/labels";
-import { getDefaultOutcome, type SessionResult } from "@/ledger/sessionTransitions";
-import { recordResult, settleSessions } from "@/ledger/sessionUpdates";
+import { getDefaultOutcome, type SessionResult } from "@/ledger/sessions/sessionTransitions";
+import { recordResult, settleSessions } from "@/ledger/sessions/sessionUpdates";
 import type { PassUpdate } from "@/store/ledgerActions";
 import type { PassLabel } from "@/types/pass";
 import type { AppliedCount, Session, SessionState } from "@/types/session";

@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { useStore } from "zustand";
 
 import { useReminderPermissionStore } from "@/context/AppContext";
-import { listFutureReminders } from "@/ledger/reminders";
+import { listFutureReminders } from "@/ledger/reminders/reminders";
 import type { AppState } from "@/store/appStore";
 
 /** Requests the permission when a change adds a reminder: never at launch, and once per launch. */

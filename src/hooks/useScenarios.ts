@@ -2,7 +2,7 @@ import sortBy from "lodash/sortBy";
 import { useState } from "react";
 
 import { useServices } from "@/context/AppContext";
-import { deleteScenario, MAX_SCENARIO_COUNT, saveScenarios } from "@/ledger/planner";
+import { deleteScenario, MAX_SCENARIO_COUNT, saveScenarios } from "@/ledger/planning/planner";
 import type { PassLedger } from "@/types/appData";
 import type { PlanScenario } from "@/types/planScenario";
 import type { CalendarDate } from "@/types/primitives";

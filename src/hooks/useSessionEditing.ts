@@ -4,8 +4,8 @@ import {
   canApplyToFollowing,
   editWithFollowing,
   listFollowingSessions,
-} from "@/ledger/series";
-import { deleteSessions, saveSession, type SessionInput } from "@/ledger/sessionUpdates";
+} from "@/ledger/sessions/series";
+import { deleteSessions, saveSession, type SessionInput } from "@/ledger/sessions/sessionUpdates";
 import type { PassLedger } from "@/types/appData";
 import type { CalendarDate } from "@/types/primitives";
 import type { Session } from "@/types/session";

@@ -10,12 +10,12 @@ import * as fc from "fast-check";
 import omit from "lodash/omit";
 import sortBy from "lodash/sortBy";
 
+import { computeBalance } from "@/ledger/balance/balance";
+import { acceptLastCheck } from "@/ledger/balance/checkUpdates";
+import { computePlan, saveScenarios } from "@/ledger/planning/planner";
+import { settleSessions } from "@/ledger/sessions/sessionUpdates";
 import { combineDateTime } from "@/utils/calendar";
 
-import { computeBalance } from "./balance";
-import { acceptLastCheck } from "./checkUpdates";
-import { computePlan, saveScenarios } from "./planner";
-import { settleSessions } from "./sessionUpdates";
 import { summarizePass } from "./summary";
 import { revertLedgerChange } from "./update";
 

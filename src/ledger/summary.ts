@@ -1,12 +1,11 @@
+import { type Balance, computeBalance } from "@/ledger/balance/balance";
+import { getValidity, type Validity } from "@/ledger/passes/validity";
+import { computeForecast, type Forecast } from "@/ledger/planning/forecast";
+import { isUnlogged, needsCheck } from "@/ledger/sessions/sessionStatus";
 import type { PassLedger } from "@/types/appData";
 import type { Pass } from "@/types/pass";
 import type { LocalDateTime } from "@/types/primitives";
 import { getDatePart } from "@/utils/calendar";
-
-import { type Balance, computeBalance } from "./balance";
-import { computeForecast, type Forecast } from "./forecast";
-import { isUnlogged, needsCheck } from "./sessionStatus";
-import { getValidity, type Validity } from "./validity";
 
 /** Every derived figure of one pass at `now`. All screens read these, so they always agree. */
 export interface PassSummary {

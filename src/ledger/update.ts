@@ -1,11 +1,10 @@
 import difference from "lodash/difference";
 
+import { getBaselineCount, getLastCheck } from "@/ledger/balance/balance";
 import type { LedgerUpdate, PassLedger, UpdateContext, WriteContext } from "@/types/appData";
 import type { Pass } from "@/types/pass";
 import { getMinuteDifference, shiftMilliseconds } from "@/utils/calendar";
 import { removeById, upsertById } from "@/utils/records";
-
-import { getBaselineCount, getLastCheck } from "./balance";
 
 /** The widest gap between two time zones. A stamp further ahead came from a wrong system clock. */
 const MAX_STAMP_LEAD_MIN = 26 * 60;

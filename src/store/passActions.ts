@@ -1,5 +1,5 @@
-import { createLedger, type PassInput } from "@/ledger/passUpdates";
-import { renewWithCarryOver } from "@/ledger/renewal";
+import { createLedger, type PassInput } from "@/ledger/passes/passUpdates";
+import { renewWithCarryOver } from "@/ledger/passes/renewal";
 import type { ContractDraft } from "@/types/contractFile";
 import type { FileStore } from "@/types/services/files";
 

@@ -4,10 +4,14 @@ import { buildSessionInput } from "@test/ledgerUpdates";
 import { openReminderSync } from "@test/openReminderSync";
 import * as fc from "fast-check";
 
-import { getReminderContent } from "@/ledger/reminderContent";
-import { listReminders, listReminderSessionIds, selectDueReminders } from "@/ledger/reminders";
-import { addSeries } from "@/ledger/series";
-import { deleteSessions, saveSession } from "@/ledger/sessionUpdates";
+import { getReminderContent } from "@/ledger/reminders/reminderContent";
+import {
+  listReminders,
+  listReminderSessionIds,
+  selectDueReminders,
+} from "@/ledger/reminders/reminders";
+import { addSeries } from "@/ledger/sessions/series";
+import { deleteSessions, saveSession } from "@/ledger/sessions/sessionUpdates";
 import { sessionStateSchema } from "@/types/session";
 import { DEADLINE_OFFSETS_MIN, START_OFFSETS_MIN } from "@/types/settings";
 import { listDates, shiftDays } from "@/utils/calendar";

@@ -1,13 +1,13 @@
 import { Mutex } from "async-mutex";
 
-import { getReminderContent } from "@/ledger/reminderContent";
+import { getReminderContent } from "@/ledger/reminders/reminderContent";
 import {
   assignNotificationIds,
   listReminders,
   listReminderSessionIds,
   type Reminder,
   selectDueReminders,
-} from "@/ledger/reminders";
+} from "@/ledger/reminders/reminders";
 import type { AppData } from "@/types/appData";
 import type { LocalDateTime } from "@/types/primitives";
 import type { Services } from "@/types/services";

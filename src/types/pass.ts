@@ -16,7 +16,7 @@ export const MAX_CANCEL_DAYS = 30;
 export const categorySchema = v.picklist(["pt", "pilates", "swimming", "tutoring", "other"]);
 export type Category = v.InferOutput<typeof categorySchema>;
 
-export const passKindSchema = v.picklist(["count", "period"]);
+const passKindSchema = v.picklist(["count", "period"]);
 export type PassKind = v.InferOutput<typeof passKindSchema>;
 
 const amountSchema = v.pipe(v.number(), v.finite(), v.minValue(0));

@@ -20,7 +20,7 @@ function toDataUri({ bytes, mime }: MemoryFile) {
   return `data:${mime};base64,${btoa(binary)}`;
 }
 
-export async function collectChunks(produceChunks: ChunkProducer) {
+async function collectChunks(produceChunks: ChunkProducer) {
   const chunks: Uint8Array[] = [];
   await produceChunks((chunk) => chunks.push(chunk));
   const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));

@@ -3,8 +3,8 @@ import { ledgerArbitrary, planInputArbitrary } from "@test/arbitraries";
 import { NOW, US_LOCALE } from "@test/builders";
 import * as fc from "fast-check";
 
-import { computeRuleDeadline } from "@/ledger/cancelRule";
-import { computePlan } from "@/ledger/planner";
+import { computePlan } from "@/ledger/planning/planner";
+import { computeRuleDeadline } from "@/ledger/sessions/cancelRule";
 import { summarizePass } from "@/ledger/summary";
 import { createFormatter } from "@/utils/formatter";
 

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { RecordListScreen } from "@/components/ui/RecordListScreen";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
-import { sortChecks } from "@/ledger/balance";
+import { sortChecks } from "@/ledger/balance/balance";
 import type { BalanceCheck } from "@/types/balanceCheck";
 import { getDatePart, getTimePart } from "@/utils/calendar";
 import { joinDetails } from "@/utils/formatter";

@@ -6,7 +6,7 @@ import { getEditPassValues } from "@/components/passForm/passFormValues";
 import { useFormatter } from "@/context/AppContext";
 import { useDialog } from "@/hooks/useDialog";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
-import { editPass, type PassInput } from "@/ledger/passUpdates";
+import { editPass, type PassInput } from "@/ledger/passes/passUpdates";
 import { getDatePart } from "@/utils/calendar";
 
 const KIND_CHANGE_CONFIRMATIONS = {

@@ -10,7 +10,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Pill } from "@/components/ui/Pill";
 import { RecordListScreen } from "@/components/ui/RecordListScreen";
 import { useFormatter } from "@/context/AppContext";
-import { getEffectiveExpiry } from "@/ledger/holds";
+import { getEffectiveExpiry } from "@/ledger/passes/holds";
 import { getDatePart, getDayDifference } from "@/utils/calendar";
 
 function HoldsScreen({ ledger, now }: LedgerProps): ReactNode {

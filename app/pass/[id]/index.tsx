@@ -10,7 +10,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { Subtitle } from "@/components/ui/TitleBar";
 import { useFormatter } from "@/context/AppContext";
-import { listPassSections } from "@/ledger/sessionGroups";
+import { listPassSections } from "@/ledger/sessions/sessionGroups";
 import { summarizePass } from "@/ledger/summary";
 import { joinDetails } from "@/utils/formatter";
 

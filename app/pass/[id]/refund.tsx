@@ -7,7 +7,7 @@ import { REFUND_TITLE } from "@/components/refund/refundText";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ScrollScreen } from "@/components/ui/Screen";
-import { isRefundable } from "@/ledger/refund";
+import { isRefundable } from "@/ledger/reports/refund";
 import { summarizePass } from "@/ledger/summary";
 
 function RefundScreen({ ledger, now }: LedgerProps): ReactNode {

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useFormatter } from "@/context/AppContext";
 import { usePassCreation } from "@/hooks/usePassCreation";
-import { getCarryOverCount } from "@/ledger/renewal";
+import { getCarryOverCount } from "@/ledger/passes/renewal";
 import { getDatePart } from "@/utils/calendar";
 
 function RenewPassScreen({ ledger, now }: LedgerProps): ReactNode {

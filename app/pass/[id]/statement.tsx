@@ -14,7 +14,7 @@ import { SectionLabel } from "@/components/ui/SectionLabel";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { useFormatter } from "@/context/AppContext";
-import { buildStatement } from "@/ledger/statement";
+import { buildStatement } from "@/ledger/reports/statement";
 
 function StatementScreen({ ledger, now }: LedgerProps): ReactNode {
   const { pass, sessions } = ledger;

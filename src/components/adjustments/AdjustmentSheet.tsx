@@ -10,7 +10,11 @@ import { useFormatter } from "@/context/AppContext";
 import { ADJUSTMENT_REASON_LABELS } from "@/data/labels";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { type AdjustmentInput, deleteAdjustment, saveAdjustment } from "@/ledger/adjustmentUpdates";
+import {
+  type AdjustmentInput,
+  deleteAdjustment,
+  saveAdjustment,
+} from "@/ledger/balance/adjustmentUpdates";
 import { type Adjustment, type AdjustmentReason, adjustmentReasonSchema } from "@/types/adjustment";
 import { type CalendarDate, COUNT_STEP } from "@/types/primitives";
 import { getDatePart } from "@/utils/calendar";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { IconButton } from "@/components/ui/IconButton";
 import { useFormatter, useServices } from "@/context/AppContext";
 import { useToast } from "@/hooks/useToast";
-import { listConfirmedBookings } from "@/ledger/reminders";
+import { listConfirmedBookings } from "@/ledger/reminders/reminders";
 import type { PassLedger } from "@/types/appData";
 import type { LocalDateTime } from "@/types/primitives";
 import type { Settings } from "@/types/settings";

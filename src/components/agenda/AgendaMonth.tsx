@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { getToggleProps } from "@/components/ui/toggleProps";
 import { useFormatter } from "@/context/AppContext";
-import { isSettled } from "@/ledger/sessionStatus";
+import { isSettled } from "@/ledger/sessions/sessionStatus";
 import type { CalendarDate } from "@/types/primitives";
 import type { Session } from "@/types/session";
 import { getDayOfMonth, getStartOfMonth, shiftDays, shiftMonths } from "@/utils/calendar";

@@ -2,10 +2,14 @@ import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { getRandomValues } from "expo-crypto";
 import { type Alarm, createEvents, type EventAttributes } from "ics";
 
-import { type Booking, getSessionEnd } from "@/ledger/overlap";
-import { formatPassTitle, formatTimePhrase, getReminderContent } from "@/ledger/reminderContent";
-import { listBookingReminders } from "@/ledger/reminders";
-import { getSessionStart } from "@/ledger/sessionStatus";
+import {
+  formatPassTitle,
+  formatTimePhrase,
+  getReminderContent,
+} from "@/ledger/reminders/reminderContent";
+import { listBookingReminders } from "@/ledger/reminders/reminders";
+import { type Booking, getSessionEnd } from "@/ledger/sessions/overlap";
+import { getSessionStart } from "@/ledger/sessions/sessionStatus";
 import type { Pass } from "@/types/pass";
 import type { LocalDateTime } from "@/types/primitives";
 import type { Settings } from "@/types/settings";

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { CalculationRow } from "@/components/ui/CalculationRow";
 import { useFormatter } from "@/context/AppContext";
-import type { Balance } from "@/ledger/balance";
-import { type LedgerEntry, sumEntries } from "@/ledger/entries";
+import type { Balance } from "@/ledger/balance/balance";
+import { type LedgerEntry, sumEntries } from "@/ledger/balance/entries";
 import type { PassSummary } from "@/ledger/summary";
 import { getDatePart } from "@/utils/calendar";
 

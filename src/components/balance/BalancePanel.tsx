@@ -7,7 +7,7 @@ import { PunchStrip } from "@/components/pass/PunchStrip";
 import { Card } from "@/components/ui/Card";
 import { Figure } from "@/components/ui/Figure";
 import { useFormatter } from "@/context/AppContext";
-import type { Balance } from "@/ledger/balance";
+import type { Balance } from "@/ledger/balance/balance";
 import type { PassSummary } from "@/ledger/summary";
 import type { PassLedger } from "@/types/appData";
 

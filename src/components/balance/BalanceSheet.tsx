@@ -16,13 +16,13 @@ import { PickerField } from "@/components/ui/PickerField";
 import { useFormatter } from "@/context/AppContext";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
 import { useFormValues, useSchemaForm } from "@/hooks/useSchemaForm";
-import { previewCheck } from "@/ledger/checkPreview";
+import { previewCheck } from "@/ledger/balance/checkPreview";
 import {
   type CheckInput,
   deleteCheck,
   getConfirmedBalance,
   saveCheck,
-} from "@/ledger/checkUpdates";
+} from "@/ledger/balance/checkUpdates";
 import { summarizePass } from "@/ledger/summary";
 import { getTimePart } from "@/utils/calendar";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { formatBalance } from "@/components/pass/passText";
 import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
-import type { CheckPreview } from "@/ledger/checkPreview";
+import type { CheckPreview } from "@/ledger/balance/checkPreview";
 
 interface Props {
   preview: CheckPreview;

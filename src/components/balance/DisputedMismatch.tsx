@@ -11,9 +11,9 @@ import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
-import { type Balance, listDisputeCandidates } from "@/ledger/balance";
-import { acceptLastCheck } from "@/ledger/checkUpdates";
-import { needsCheck } from "@/ledger/sessionStatus";
+import { type Balance, listDisputeCandidates } from "@/ledger/balance/balance";
+import { acceptLastCheck } from "@/ledger/balance/checkUpdates";
+import { needsCheck } from "@/ledger/sessions/sessionStatus";
 import type { Session } from "@/types/session";
 
 const COLLAPSED_CANDIDATE_COUNT = 3;

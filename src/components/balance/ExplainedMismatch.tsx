@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
-import type { Balance } from "@/ledger/balance";
+import type { Balance } from "@/ledger/balance/balance";
 import type { LocalDateTime } from "@/types/primitives";
 import { getDatePart } from "@/utils/calendar";
 

@@ -1,12 +1,12 @@
 import * as v from "valibot";
 
-import { countBookingsAt } from "@/ledger/checkPreview";
+import { countBookingsAt } from "@/ledger/balance/checkPreview";
 import {
   type CheckInput,
   getConfirmedBalance,
   getDefaultCheckTime,
   getQuotedBalance,
-} from "@/ledger/checkUpdates";
+} from "@/ledger/balance/checkUpdates";
 import { summarizePass } from "@/ledger/summary";
 import type { PassLedger } from "@/types/appData";
 import type { BalanceCheck } from "@/types/balanceCheck";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
 import { type ColorToken, usePalette } from "@/hooks/usePalette";
-import type { BalanceTimeline } from "@/ledger/balanceTimeline";
+import type { BalanceTimeline } from "@/ledger/reports/balanceTimeline";
 import type { PassSummary } from "@/ledger/summary";
 import { getDatePart, shiftDays } from "@/utils/calendar";
 

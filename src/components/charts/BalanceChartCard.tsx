@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { ColorToken } from "@/hooks/usePalette";
-import { buildBalanceTimeline } from "@/ledger/balanceTimeline";
+import { buildBalanceTimeline } from "@/ledger/reports/balanceTimeline";
 import { type PassSummary, summarizePass } from "@/ledger/summary";
 import type { PassLedger } from "@/types/appData";
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { type ColorToken, usePalette } from "@/hooks/usePalette";
-import type { BalanceTimeline, TimelinePoint } from "@/ledger/balanceTimeline";
+import type { BalanceTimeline, TimelinePoint } from "@/ledger/reports/balanceTimeline";
 
 import { scaleValue, type ValueAxis } from "./axis";
 

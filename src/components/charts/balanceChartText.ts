@@ -1,5 +1,5 @@
 import { formatBalance } from "@/components/pass/passText";
-import type { BalanceTimeline } from "@/ledger/balanceTimeline";
+import type { BalanceTimeline } from "@/ledger/reports/balanceTimeline";
 import type { PassSummary } from "@/ledger/summary";
 import { getDatePart } from "@/utils/calendar";
 import type { Formatter } from "@/utils/formatter";

@@ -5,7 +5,7 @@ import type { LedgerProps } from "@/components/pass/createPassRoute";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
-import { listPassSections } from "@/ledger/sessionGroups";
+import { listPassSections } from "@/ledger/sessions/sessionGroups";
 
 export function HeldBookingsNotice({ ledger, now }: LedgerProps): ReactNode {
   const { formatQuantity, formatMonthDay } = useFormatter();

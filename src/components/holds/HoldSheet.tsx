@@ -9,7 +9,7 @@ import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
 import { useFormValues, useSchemaForm } from "@/hooks/useSchemaForm";
-import { deleteHold, getEffectiveExpiry, saveHold } from "@/ledger/holds";
+import { deleteHold, getEffectiveExpiry, saveHold } from "@/ledger/passes/holds";
 import type { Hold } from "@/types/pass";
 import { DAYS_PER_WEEK, getDatePart, shiftDays } from "@/utils/calendar";
 import { dateInputSchema } from "@/utils/inputSchemas";

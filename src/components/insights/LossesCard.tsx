@@ -5,7 +5,7 @@ import { CalculationRow } from "@/components/ui/CalculationRow";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
-import type { LossCause, Losses, LossTotal } from "@/ledger/losses";
+import type { LossCause, Losses, LossTotal } from "@/ledger/reports/losses";
 
 const CAUSE_LABELS: Record<LossCause, string> = {
   cancelled: "Late cancellations",

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { createValueAxis, scaleValue } from "@/components/charts/axis";
 import { ChartFrame, ChartLabel } from "@/components/charts/ChartFrame";
 import { useFormatter } from "@/context/AppContext";
-import type { IntervalUnit, VisitInterval } from "@/ledger/attendance";
+import type { IntervalUnit, VisitInterval } from "@/ledger/reports/attendance";
 
 import { formatIntervalName, formatIntervalTick } from "./insightText";
 

@@ -6,8 +6,8 @@ import type { LedgerProps } from "@/components/pass/createPassRoute";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
-import { getCountValue } from "@/ledger/forecast";
-import { computeVisitCost } from "@/ledger/visitCost";
+import { getCountValue } from "@/ledger/planning/forecast";
+import { computeVisitCost } from "@/ledger/reports/visitCost";
 import { getDatePart } from "@/utils/calendar";
 import { joinDetails } from "@/utils/formatter";
 

@@ -7,7 +7,7 @@ import { Disclosure } from "@/components/ui/Disclosure";
 import { Figure } from "@/components/ui/Figure";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
-import type { Attendance, IntervalUnit } from "@/ledger/attendance";
+import type { Attendance, IntervalUnit } from "@/ledger/reports/attendance";
 import { joinDetails } from "@/utils/formatter";
 
 import { formatIntervalName } from "./insightText";

@@ -1,5 +1,5 @@
-import type { IntervalUnit } from "@/ledger/attendance";
-import type { VisitCost } from "@/ledger/visitCost";
+import type { IntervalUnit } from "@/ledger/reports/attendance";
+import type { VisitCost } from "@/ledger/reports/visitCost";
 import type { Pass } from "@/types/pass";
 import type { CalendarDate } from "@/types/primitives";
 import type { Formatter } from "@/utils/formatter";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { RestoreButton } from "@/components/storage/RestoreButton";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import type { PassFilter } from "@/ledger/passList";
+import type { PassFilter } from "@/ledger/passes/passList";
 
 const FILTER_MESSAGES: Record<PassFilter, string> = {
   active: "Add a pass with +, or renew one from Expired.",

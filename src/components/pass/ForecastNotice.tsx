@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Span } from "@/components/ui/Text";
 import { Notice } from "@/components/ui/Notice";
+import { Span } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
-import { type Forecast, getCountValue } from "@/ledger/forecast";
+import { type Forecast, getCountValue } from "@/ledger/planning/forecast";
 import type { PassSummary } from "@/ledger/summary";
 
 const WEEKLY_VISIT_LABELS = [

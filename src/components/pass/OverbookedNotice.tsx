@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Notice } from "@/components/ui/Notice";
 import { useFormatter } from "@/context/AppContext";
-import type { Balance } from "@/ledger/balance";
+import type { Balance } from "@/ledger/balance/balance";
 
 interface Props {
   balance: Balance;

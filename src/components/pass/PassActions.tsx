@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
-import { attendToday, hasAttendedOn } from "@/ledger/sessionUpdates";
-import { isWithinValidity } from "@/ledger/validity";
+import { isWithinValidity } from "@/ledger/passes/validity";
+import { attendToday, hasAttendedOn } from "@/ledger/sessions/sessionUpdates";
 import { getDatePart } from "@/utils/calendar";
 
 import type { LedgerProps } from "./createPassRoute";

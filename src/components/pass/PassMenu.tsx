@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
 import { usePassDeletion } from "@/hooks/usePassDeletion";
-import { setArchived } from "@/ledger/passUpdates";
+import { setArchived } from "@/ledger/passes/passUpdates";
 import type { PassLedger } from "@/types/appData";
 
 interface Props {

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useFormatter } from "@/context/AppContext";
-import type { Balance } from "@/ledger/balance";
-import { listPunches, listPunchSegments, type PunchKind } from "@/ledger/punches";
+import type { Balance } from "@/ledger/balance/balance";
+import { listPunches, listPunchSegments, type PunchKind } from "@/ledger/balance/punches";
 import type { PassSummary } from "@/ledger/summary";
 
 const MAX_PUNCH_COUNT = 40;

@@ -8,7 +8,7 @@ import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { usePassDeletion } from "@/hooks/usePassDeletion";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useSubmit } from "@/hooks/useSubmit";
-import { type PassInput } from "@/ledger/passUpdates";
+import { type PassInput } from "@/ledger/passes/passUpdates";
 import type { PassLedger } from "@/types/appData";
 import type { ContractDraft } from "@/types/contractFile";
 import type { CalendarDate } from "@/types/primitives";

@@ -1,4 +1,4 @@
-import { getTermEnd } from "@/ledger/validity";
+import { getTermEnd } from "@/ledger/passes/validity";
 import { isInputDate } from "@/utils/inputSchemas";
 
 import type { PassFormHandle } from "./passFormSchema";

@@ -1,8 +1,8 @@
 import type { UseFormReturn } from "react-hook-form";
 import * as v from "valibot";
 
-import { getConfirmedBalance } from "@/ledger/checkUpdates";
-import type { PassInput } from "@/ledger/passUpdates";
+import { getConfirmedBalance } from "@/ledger/balance/checkUpdates";
+import type { PassInput } from "@/ledger/passes/passUpdates";
 import { type CancelRule, categorySchema, MAX_CANCEL_DAYS, MAX_CANCEL_HOURS } from "@/types/pass";
 import { type CalendarDate, MAX_COUNT, MAX_NAME_LENGTH, nameSchema } from "@/types/primitives";
 import {

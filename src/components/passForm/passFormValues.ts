@@ -1,9 +1,9 @@
-import { getLastCheck } from "@/ledger/balance";
-import { getQuotedBalance } from "@/ledger/checkUpdates";
-import { getEffectiveExpiry } from "@/ledger/holds";
-import { canCorrectOpeningBalance } from "@/ledger/passUpdates";
-import { getRenewalExpiry } from "@/ledger/renewal";
-import { getTermEnd } from "@/ledger/validity";
+import { getLastCheck } from "@/ledger/balance/balance";
+import { getQuotedBalance } from "@/ledger/balance/checkUpdates";
+import { getEffectiveExpiry } from "@/ledger/passes/holds";
+import { canCorrectOpeningBalance } from "@/ledger/passes/passUpdates";
+import { getRenewalExpiry } from "@/ledger/passes/renewal";
+import { getTermEnd } from "@/ledger/passes/validity";
 import type { PassLedger } from "@/types/appData";
 import type { CancelRule, Category, Pass, PassKind } from "@/types/pass";
 import type { CalendarDate } from "@/types/primitives";

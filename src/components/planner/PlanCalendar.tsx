@@ -7,8 +7,8 @@ import { CalendarGrid } from "@/components/ui/CalendarGrid";
 import { Card } from "@/components/ui/Card";
 import { Text, type TextColor } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
-import { getEffectiveExpiry, isHeldDate } from "@/ledger/holds";
-import { getOccupiedDates, type Plan } from "@/ledger/planner";
+import { getEffectiveExpiry, isHeldDate } from "@/ledger/passes/holds";
+import { getOccupiedDates, type Plan } from "@/ledger/planning/planner";
 import type { CalendarDate } from "@/types/primitives";
 import {
   DAYS_PER_WEEK,

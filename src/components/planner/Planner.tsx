@@ -9,7 +9,7 @@ import { ScrollScreen } from "@/components/ui/Screen";
 import { useFormatter } from "@/context/AppContext";
 import { useScenarios } from "@/hooks/useScenarios";
 import { useToast } from "@/hooks/useToast";
-import { computePlan, MAX_SCENARIO_COUNT } from "@/ledger/planner";
+import { computePlan, MAX_SCENARIO_COUNT } from "@/ledger/planning/planner";
 import { summarizePass } from "@/ledger/summary";
 import { DAYS_PER_WEEK, getDatePart } from "@/utils/calendar";
 

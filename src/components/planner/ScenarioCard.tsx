@@ -6,7 +6,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Span, Text } from "@/components/ui/Text";
 import { getToggleProps } from "@/components/ui/toggleProps";
 import { useFormatter } from "@/context/AppContext";
-import type { Plan } from "@/ledger/planner";
+import type { Plan } from "@/ledger/planning/planner";
 import type { PlanScenario } from "@/types/planScenario";
 import type { CalendarDate } from "@/types/primitives";
 

@@ -9,7 +9,7 @@ import { ScrollScreen } from "@/components/ui/Screen";
 import { useFormatter } from "@/context/AppContext";
 import { useLedgerCommit } from "@/hooks/useLedgerCommit";
 import { useFormValues, useSchemaForm } from "@/hooks/useSchemaForm";
-import { estimateRefund, type RefundableSummary, saveRefundTerms } from "@/ledger/refund";
+import { estimateRefund, type RefundableSummary, saveRefundTerms } from "@/ledger/reports/refund";
 
 import { createRefundFormSchema, getRefundFormValues } from "./refundForm";
 import { renderRefundHtml } from "./refundHtml";

@@ -7,7 +7,7 @@ import { Figure } from "@/components/ui/Figure";
 import { Notice } from "@/components/ui/Notice";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { useFormatter } from "@/context/AppContext";
-import type { RefundEstimate } from "@/ledger/refund";
+import type { RefundEstimate } from "@/ledger/reports/refund";
 
 import { describeCalculations, describeDisclaimer, DISCLAIMER_TITLE } from "./refundText";
 

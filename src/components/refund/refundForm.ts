@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { getDefaultUnitAmount, type RefundableSummary } from "@/ledger/refund";
+import { getDefaultUnitAmount, type RefundableSummary } from "@/ledger/reports/refund";
 import type { RefundTerms } from "@/types/pass";
 import { allowBlank, createAmountInputSchema, createInputSchema } from "@/utils/inputSchemas";
 import { roundAmount } from "@/utils/money";

@@ -1,7 +1,7 @@
 import { renderDocumentHtml } from "@/components/documents/documentHtml";
 import type { LabeledValue } from "@/components/documents/documentText";
 import { html, type Markup } from "@/components/documents/markup";
-import type { RefundEstimate } from "@/ledger/refund";
+import type { RefundEstimate } from "@/ledger/reports/refund";
 import type { Formatter } from "@/utils/formatter";
 
 import {

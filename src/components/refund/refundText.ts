@@ -1,5 +1,5 @@
 import { type LabeledValue, toLabeledValues } from "@/components/documents/documentText";
-import type { RefundEstimate } from "@/ledger/refund";
+import type { RefundEstimate } from "@/ledger/reports/refund";
 import type { Formatter } from "@/utils/formatter";
 import { roundAmount } from "@/utils/money";
 import { toInputText } from "@/utils/parseNumber";

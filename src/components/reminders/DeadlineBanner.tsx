@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 
 import { useFormatter } from "@/context/AppContext";
 import { useScreenState } from "@/hooks/useScreenState";
-import { formatPassTitle, formatTimePhrase } from "@/ledger/reminderContent";
-import { listImminentDeadlines } from "@/ledger/reminders";
-import { getCancelDeadline, getSessionStart } from "@/ledger/sessionStatus";
+import { formatPassTitle, formatTimePhrase } from "@/ledger/reminders/reminderContent";
+import { listImminentDeadlines } from "@/ledger/reminders/reminders";
+import { getCancelDeadline, getSessionStart } from "@/ledger/sessions/sessionStatus";
 import type { PassLedger } from "@/types/appData";
 import { getDatePart } from "@/utils/calendar";
 

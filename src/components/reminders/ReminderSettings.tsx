@@ -17,7 +17,7 @@ import {
 } from "@/context/AppContext";
 import { useScreenState } from "@/hooks/useScreenState";
 import { useWrite } from "@/hooks/useWrite";
-import { EXPIRY_OFFSETS_DAYS } from "@/ledger/reminders";
+import { EXPIRY_OFFSETS_DAYS } from "@/ledger/reminders/reminders";
 import { updateSettings } from "@/store/settingsActions";
 import type { ReminderPermission } from "@/types/services/reminders";
 import { DEADLINE_OFFSETS_MIN, type Settings, START_OFFSETS_MIN } from "@/types/settings";

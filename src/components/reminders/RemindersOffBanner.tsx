@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { useReminderPermissionStore } from "@/context/AppContext";
 import { useScreenState } from "@/hooks/useScreenState";
-import { listFutureReminders } from "@/ledger/reminders";
+import { listFutureReminders } from "@/ledger/reminders/reminders";
 
 import { PermissionBanner } from "./PermissionBanner";
 

@@ -7,7 +7,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useFormatter } from "@/context/AppContext";
 import { SESSION_STATE_LABELS } from "@/data/labels";
 import type { PendingResult } from "@/hooks/useQuickLog";
-import { getDefaultAppliedCount, type SessionResult } from "@/ledger/sessionTransitions";
+import { getDefaultAppliedCount, type SessionResult } from "@/ledger/sessions/sessionTransitions";
 import type { LocalDateTime } from "@/types/primitives";
 import type { AppliedCount } from "@/types/session";
 import { joinDetails } from "@/utils/formatter";

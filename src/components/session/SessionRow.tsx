@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Swipeable } from "@/components/ui/Swipeable";
 import type { QuickLogActions } from "@/hooks/useQuickLog";
-import { isSettled, isUnlogged, needsCheck } from "@/ledger/sessionStatus";
+import { isSettled, isUnlogged, needsCheck } from "@/ledger/sessions/sessionStatus";
 import { PASS_LABEL_KEYS } from "@/types/pass";
 
 import { DeductionButtons } from "./DeductionButtons";

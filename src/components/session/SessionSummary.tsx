@@ -5,7 +5,7 @@ import { DateRail } from "@/components/ui/DateRail";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
-import { isSettled, isUpcoming, needsCheck } from "@/ledger/sessionStatus";
+import { isSettled, isUpcoming, needsCheck } from "@/ledger/sessions/sessionStatus";
 import type { PassLabel } from "@/types/pass";
 import type { LocalDateTime } from "@/types/primitives";
 import type { Session } from "@/types/session";

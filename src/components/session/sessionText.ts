@@ -1,5 +1,10 @@
 import { SESSION_STATE_LABELS } from "@/data/labels";
-import { getCancelDeadline, getSettledAt, isUnlogged, isUpcoming } from "@/ledger/sessionStatus";
+import {
+  getCancelDeadline,
+  getSettledAt,
+  isUnlogged,
+  isUpcoming,
+} from "@/ledger/sessions/sessionStatus";
 import type { LocalDateTime } from "@/types/primitives";
 import type { Session } from "@/types/session";
 import { getDatePart, getMinuteDifference } from "@/utils/calendar";

@@ -5,7 +5,7 @@ import * as v from "valibot";
 
 import { Button } from "@/components/ui/Button";
 import { DateTimeFields } from "@/components/ui/DateTimeFields";
-import { resolveEditedDeadline } from "@/ledger/cancelRule";
+import { resolveEditedDeadline } from "@/ledger/sessions/cancelRule";
 import type { DateTimeOverride } from "@/utils/inputSchemas";
 
 import { type SessionFieldsProps, slotSchema } from "./sessionFormSchema";

@@ -8,8 +8,8 @@ import { FormOptions, FormPickerField, FormTextField } from "@/components/ui/For
 import { toOptions } from "@/components/ui/OptionGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { WeekdayToggles } from "@/components/ui/WeekdayToggles";
-import { type Booking, findOverlap } from "@/ledger/overlap";
-import { listOccurrences, MAX_REPEAT_COUNT } from "@/ledger/repeat";
+import { type Booking, findOverlap } from "@/ledger/sessions/overlap";
+import { listOccurrences, MAX_REPEAT_COUNT } from "@/ledger/sessions/repeat";
 import type { CalendarDate } from "@/types/primitives";
 
 import { RepeatPreview } from "./RepeatPreview";

@@ -5,8 +5,8 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { getToggleProps } from "@/components/ui/toggleProps";
 import { useFormatter } from "@/context/AppContext";
-import type { Booking } from "@/ledger/overlap";
-import type { Occurrence } from "@/ledger/repeat";
+import type { Booking } from "@/ledger/sessions/overlap";
+import type { Occurrence } from "@/ledger/sessions/repeat";
 import type { CalendarDate } from "@/types/primitives";
 import { joinDetails } from "@/utils/formatter";
 

@@ -7,8 +7,8 @@ import { Field } from "@/components/ui/Field";
 import { FormDateTimeFields } from "@/components/ui/FormFields";
 import { OptionGroup, toOptions } from "@/components/ui/OptionGroup";
 import { useFormatter } from "@/context/AppContext";
-import { resolveEditedDeadline } from "@/ledger/cancelRule";
-import { completeResult } from "@/ledger/sessionTransitions";
+import { resolveEditedDeadline } from "@/ledger/sessions/cancelRule";
+import { completeResult } from "@/ledger/sessions/sessionTransitions";
 import { appliedCountSchema } from "@/types/session";
 import { parseOverride } from "@/utils/inputSchemas";
 

@@ -4,11 +4,11 @@ import * as v from "valibot";
 
 import { FieldMessage } from "@/components/ui/Field";
 import { useFormatter } from "@/context/AppContext";
-import { isHeldDate } from "@/ledger/holds";
-import { type Booking, findOverlap } from "@/ledger/overlap";
-import { getSessionStart, isSettledState } from "@/ledger/sessionStatus";
+import { isHeldDate } from "@/ledger/passes/holds";
+import { isWithinValidity } from "@/ledger/passes/validity";
+import { type Booking, findOverlap } from "@/ledger/sessions/overlap";
+import { getSessionStart, isSettledState } from "@/ledger/sessions/sessionStatus";
 import { summarizePass } from "@/ledger/summary";
-import { isWithinValidity } from "@/ledger/validity";
 import { getDatePart } from "@/utils/calendar";
 
 import { type SessionFieldsProps, timeSpanSchema } from "./sessionFormSchema";

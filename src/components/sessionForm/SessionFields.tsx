@@ -6,8 +6,8 @@ import { FieldRow } from "@/components/ui/Field";
 import { FormOptions, FormPickerField, FormTextField } from "@/components/ui/FormFields";
 import { toOptions } from "@/components/ui/OptionGroup";
 import { SESSION_STATE_LABELS } from "@/data/labels";
-import { listBookings } from "@/ledger/overlap";
-import { isSettledState } from "@/ledger/sessionStatus";
+import { listBookings } from "@/ledger/sessions/overlap";
+import { isSettledState } from "@/ledger/sessions/sessionStatus";
 import type { AppData } from "@/types/appData";
 import type { SessionState } from "@/types/session";
 

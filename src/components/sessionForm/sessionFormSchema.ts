@@ -6,9 +6,9 @@ import {
   MAX_REPEAT_COUNT,
   type RepeatEnd,
   type RepeatRule,
-} from "@/ledger/repeat";
-import { getSessionStart } from "@/ledger/sessionStatus";
-import type { SessionInput } from "@/ledger/sessionUpdates";
+} from "@/ledger/sessions/repeat";
+import { getSessionStart } from "@/ledger/sessions/sessionStatus";
+import type { SessionInput } from "@/ledger/sessions/sessionUpdates";
 import { type CalendarDate, weekdaySchema } from "@/types/primitives";
 import { appliedCountSchema, MAX_DURATION_MIN, sessionStateSchema } from "@/types/session";
 import {

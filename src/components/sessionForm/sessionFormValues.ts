@@ -1,7 +1,7 @@
-import { getCustomDeadline } from "@/ledger/cancelRule";
-import { getUsualDuration, suggestNextSlot } from "@/ledger/habits";
-import { getEffectiveExpiry } from "@/ledger/holds";
-import type { RepeatEnd } from "@/ledger/repeat";
+import { getEffectiveExpiry } from "@/ledger/passes/holds";
+import { getCustomDeadline } from "@/ledger/sessions/cancelRule";
+import { getUsualDuration, suggestNextSlot } from "@/ledger/sessions/habits";
+import type { RepeatEnd } from "@/ledger/sessions/repeat";
 import type { PassLedger } from "@/types/appData";
 import type { CalendarDate, LocalDateTime, Weekday } from "@/types/primitives";
 import type { AppliedCount, Session, SessionState } from "@/types/session";

@@ -7,7 +7,7 @@ import { Figure } from "@/components/ui/Figure";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
-import type { Statement } from "@/ledger/statement";
+import type { Statement } from "@/ledger/reports/statement";
 
 import { describeFinding, listStatementFigures } from "./statementText";
 

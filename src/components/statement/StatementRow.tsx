@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import type { StatementLine } from "@/ledger/statement";
+import type { StatementLine } from "@/ledger/reports/statement";
 import { joinDetails } from "@/utils/formatter";
 
 import {

@@ -1,9 +1,14 @@
 import { describeCancelTiming } from "@/components/session/sessionText";
 import { ADJUSTMENT_REASON_LABELS, SESSION_STATE_LABELS } from "@/data/labels";
-import { getQuotedBalance } from "@/ledger/checkUpdates";
-import type { CheckStep } from "@/ledger/runningBalance";
-import { getSessionStart, getSettledAt, isUnlogged, needsCheck } from "@/ledger/sessionStatus";
-import type { StatementLine } from "@/ledger/statement";
+import { getQuotedBalance } from "@/ledger/balance/checkUpdates";
+import type { CheckStep } from "@/ledger/balance/runningBalance";
+import type { StatementLine } from "@/ledger/reports/statement";
+import {
+  getSessionStart,
+  getSettledAt,
+  isUnlogged,
+  needsCheck,
+} from "@/ledger/sessions/sessionStatus";
 import type { Hold } from "@/types/pass";
 import type { CalendarDate, ClockTime, LocalDateTime } from "@/types/primitives";
 import type { Session } from "@/types/session";

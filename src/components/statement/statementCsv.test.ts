@@ -2,7 +2,7 @@ import { buildLedger, buildSession, NOW, US_LOCALE } from "@test/builders";
 import { buildDisputedLedger } from "@test/reportBuilders";
 import { parse } from "papaparse";
 
-import { buildStatement } from "@/ledger/statement";
+import { buildStatement } from "@/ledger/reports/statement";
 import type { PassLedger } from "@/types/appData";
 import { createFormatter } from "@/utils/formatter";
 

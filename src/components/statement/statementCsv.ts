@@ -1,8 +1,8 @@
 import { unparse } from "papaparse";
 
 import { listPassTerms } from "@/components/documents/documentText";
-import { getSessionStart, getSettledAt } from "@/ledger/sessionStatus";
-import type { Statement, StatementLine } from "@/ledger/statement";
+import type { Statement, StatementLine } from "@/ledger/reports/statement";
+import { getSessionStart, getSettledAt } from "@/ledger/sessions/sessionStatus";
 import type { LocalDateTime } from "@/types/primitives";
 import type { Session } from "@/types/session";
 import { getDatePart, getTimePart } from "@/utils/calendar";

@@ -1,7 +1,7 @@
 import { buildAdjustment, buildLedger, buildSession, NOW, US_LOCALE } from "@test/builders";
 import { buildCheckOn } from "@test/reportBuilders";
 
-import { buildStatement } from "@/ledger/statement";
+import { buildStatement } from "@/ledger/reports/statement";
 import type { PassLedger } from "@/types/appData";
 import { createFormatter } from "@/utils/formatter";
 

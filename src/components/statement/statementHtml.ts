@@ -1,6 +1,6 @@
 import { renderDocumentHtml } from "@/components/documents/documentHtml";
 import { html, type Markup } from "@/components/documents/markup";
-import type { Statement, StatementLine } from "@/ledger/statement";
+import type { Statement, StatementLine } from "@/ledger/reports/statement";
 
 import {
   describeLine,

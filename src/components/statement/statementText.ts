@@ -2,8 +2,8 @@ import countBy from "lodash/countBy";
 
 import { type LabeledValue, toLabeledValues } from "@/components/documents/documentText";
 import { formatBalance } from "@/components/pass/passText";
-import type { Balance } from "@/ledger/balance";
-import type { Divergence, Statement } from "@/ledger/statement";
+import type { Balance } from "@/ledger/balance/balance";
+import type { Divergence, Statement } from "@/ledger/reports/statement";
 import type { CalendarDate } from "@/types/primitives";
 import { getDatePart } from "@/utils/calendar";
 import type { Formatter } from "@/utils/formatter";

@@ -1,7 +1,7 @@
 import sortBy from "lodash/sortBy";
 import * as v from "valibot";
 
-import { listEntries } from "@/ledger/entries";
+import { listEntries } from "@/ledger/balance/entries";
 import type { PassLedger } from "@/types/appData";
 import { type BalanceCheck, balanceCheckSchema } from "@/types/balanceCheck";
 import type { Pass } from "@/types/pass";

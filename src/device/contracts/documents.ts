@@ -6,13 +6,13 @@ import { Image } from "react-native";
 import { PDF_MIME, type Rotation } from "@/types/contractFile";
 import { RecognitionError } from "@/types/services/contracts";
 
+import { createImageDecodingError, type OpenDocument, type PagedDocument } from "./recognizer";
+import type { TextBox } from "./textLayout";
 import {
   getNativeRecognizer,
   type NativeRecognizer,
   type NativeTextLine,
 } from "../../../modules/text-recognizer";
-import { createImageDecodingError, type OpenDocument, type PagedDocument } from "./recognizer";
-import type { TextBox } from "./textLayout";
 
 /** About 260 dpi for an A4 page. */
 const PAGE_LONG_SIDE_PX = 3000;

@@ -1,4 +1,4 @@
-import { getTermEnd } from "@/ledger/validity";
+import { getTermEnd } from "@/ledger/passes/validity";
 import type { CalendarDate } from "@/types/primitives";
 import { DAYS_PER_WEEK, shiftDays, shiftMonths } from "@/utils/calendar";
 

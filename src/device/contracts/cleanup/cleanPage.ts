@@ -1,10 +1,10 @@
-import { getQuantile } from "./quantile";
 import { drawMask, findInkComponents, type InkComponent } from "./components";
 import { eraseDesk } from "./desk";
 import { averageBlocks, filterMin, whitenBlocks } from "./filters";
 import { getPixel, type GrayImage, WHITE } from "./grayImage";
 import { flattenLighting, invertDarkPage } from "./lighting";
 import { correctPerspective } from "./perspective";
+import { getQuantile } from "./quantile";
 import { eraseRules } from "./rules";
 
 /** The pixel lengths in this directory assume an image of this size. */

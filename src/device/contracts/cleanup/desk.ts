@@ -1,7 +1,7 @@
-import { getQuantile } from "./quantile";
 import { drawMask, findInkComponents, type InkComponent } from "./components";
 import { averageBlocks, filterMin, removeDarkStrokes, whitenBlocks } from "./filters";
 import { createImage, getPixel, type GrayImage, WHITE } from "./grayImage";
+import { getQuantile } from "./quantile";
 
 const BLOCK_SIZE_PX = 12;
 /** Joins the marks of a texture, but does not bridge a page's blank margin. */
