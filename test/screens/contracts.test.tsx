@@ -6,6 +6,7 @@ import { buildPickedFile } from "@test/standIns/files";
 import { waitForMaintenance } from "@test/storedData";
 import { CameraView } from "expo-camera";
 import { act, screen } from "expo-router/testing-library";
+import { Image } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import type { ContractFile } from "@/types/contractFile";
@@ -28,6 +29,8 @@ async function openCamera(buttonName: string) {
 }
 
 async function openPickedImage() {
+  // jest-expo mocks the native image loader with an outdated signature.
+  jest.spyOn(Image, "getSize").mockImplementation((_uri, onSize) => onSize(3024, 4032));
   const services = await openContracts();
   services.filePicker.queue.push([buildPickedFile("terms.jpg", JPEG_BYTES)]);
   await pressButton("Pick file");
