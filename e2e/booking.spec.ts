@@ -129,3 +129,15 @@ test("an open form keeps a result that another tab logs", async ({ page, context
 
   await expect(getVisible(page, "session-row")).toContainText("8:00 AM · Attended");
 });
+
+test("moving a series warns when a following session would overlap", async ({ page }) => {
+  await openPass(
+    page,
+    { sessions: [...SERIES, buildSession({ date: "2027-01-26" })] },
+    "/session/s1",
+  );
+  await fillFields(page, { Date: "2027-01-19" });
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("dialog")).toContainText("1 will overlap another booking");
+});

@@ -1,4 +1,5 @@
-import { useFormatter } from "@/context/AppContext";
+import { useAppStore, useFormatter } from "@/context/AppContext";
+import { countOverlaps, listBookings } from "@/ledger/sessions/overlap";
 import {
   addSeries,
   canApplyToFollowing,
@@ -6,7 +7,9 @@ import {
   listFollowingSessions,
 } from "@/ledger/sessions/series";
 import { deleteSessions, saveSession, type SessionInput } from "@/ledger/sessions/sessionUpdates";
-import type { PassLedger } from "@/types/appData";
+import { applyLedgerUpdate } from "@/ledger/update";
+import { putLedgers } from "@/store/ledgerActions";
+import type { LedgerUpdate, PassLedger } from "@/types/appData";
 import type { CalendarDate } from "@/types/primitives";
 import type { Session } from "@/types/session";
 
@@ -22,12 +25,25 @@ interface SessionEditing {
 
 export function useSessionEditing(ledger: PassLedger): SessionEditing {
   const passId = ledger.pass.id;
+  const store = useAppStore();
   const { commitUpdate } = useLedgerCommit();
   const { askQuestion } = useDialog();
   const { formatQuantity } = useFormatter();
 
   function describeFollowing(followingCount: number): string {
     return `It repeats, with ${formatQuantity(followingCount, "more session")} after it.`;
+  }
+
+  function describeSeriesEdit(following: readonly Session[], editAll: LedgerUpdate): string {
+    const edited = applyLedgerUpdate(ledger, editAll, store.createWriteContext());
+    const bookings = listBookings(putLedgers(store.getState().data, [edited]).ledgers.values());
+    const overlapCount = countOverlaps(
+      bookings,
+      following.map(({ id }) => id),
+    );
+    const warning =
+      overlapCount > 0 ? ` If they change too, ${overlapCount} will overlap another booking.` : "";
+    return describeFollowing(following.length) + warning;
   }
 
   return {
@@ -45,13 +61,18 @@ export function useSessionEditing(ledger: PassLedger): SessionEditing {
     },
 
     async submitEdit(session, input) {
-      const followingCount = listFollowingSessions(ledger, session).length;
+      const following = listFollowingSessions(ledger, session);
+      const editOne: LedgerUpdate = (current, context) =>
+        saveSession(current, session.id, input, context);
+      const editAll: LedgerUpdate = (current, context) =>
+        editWithFollowing(current, session, input, context);
+
       const includesFollowing =
-        followingCount > 0 &&
+        following.length > 0 &&
         canApplyToFollowing(session, input) &&
         (await askQuestion({
           title: "Change which sessions?",
-          message: describeFollowing(followingCount),
+          message: describeSeriesEdit(following, editAll),
           options: [
             { label: "Only this one", answer: false, variant: "primary" },
             { label: "This and following", answer: true },
@@ -59,11 +80,7 @@ export function useSessionEditing(ledger: PassLedger): SessionEditing {
           ],
         }));
       if (includesFollowing === undefined) return false;
-      return commitUpdate(passId, (current, context) =>
-        includesFollowing
-          ? editWithFollowing(current, session, input, context)
-          : saveSession(current, session.id, input, context),
-      );
+      return commitUpdate(passId, includesFollowing ? editAll : editOne);
     },
 
     async confirmDeletion(session) {

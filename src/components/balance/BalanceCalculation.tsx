@@ -26,6 +26,7 @@ export function BalanceCalculation({ summary, balance }: Props): ReactNode {
     { label: "Corrections to earlier sessions", countDelta: sumKind("correction") },
     { label: "Adjustments", countDelta: sumKind("adjustment") },
     { label: "Not logged yet", countDelta: -balance.unloggedCount },
+    { label: "Not covered by this pass", countDelta: Math.max(0, -unbookedCount) },
     { label: "Expired", countDelta: bookableCount - Math.max(0, unbookedCount) },
   ].filter((step) => step.countDelta !== 0);
 

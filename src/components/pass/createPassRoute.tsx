@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ComponentType, memo, type ReactNode } from "react";
+import { type ComponentType, memo, type ReactNode, useDeferredValue } from "react";
 
 import { NotFoundScreen } from "@/components/ui/NotFoundScreen";
 import { useScreenState } from "@/hooks/useScreenState";
@@ -23,7 +23,9 @@ export function createPassRoute(
   return function PassRoute(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
     const { data, now } = useScreenState();
-    const ledger = data.ledgers.get(id);
+    // After a deletion, the previous ledger keeps "Not found" off the closing screen.
+    const previousLedger = useDeferredValue(data.ledgers.get(id));
+    const ledger = data.ledgers.get(id) ?? previousLedger;
     if (!ledger) return <NotFoundScreen subject="pass" />;
     if (requiredKind && ledger.pass.kind !== requiredKind) return <NotFoundScreen subject="page" />;
     return <MemoizedScreen key={id} ledger={ledger} now={now} />;

@@ -29,7 +29,7 @@ export function TitleBar({ title, subtitle, overline, actions }: TitleBarProps):
         <Text variant="label" color="quiet">
           {overline}
         </Text>
-        <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-2">
           <Text variant="display" headingLevel={1} className="shrink">
             {title}
           </Text>

@@ -1,3 +1,5 @@
+import without from "lodash/without";
+
 import type { PassLedger } from "@/types/appData";
 import type { Pass } from "@/types/pass";
 import type { LocalDateTime } from "@/types/primitives";
@@ -36,4 +38,13 @@ export function findOverlap(bookings: readonly Booking[], span: TimeSpan): Booki
       getSessionStart(session) < end &&
       getSessionEnd(session) > start,
   );
+}
+
+/** Counts the `bookings` with one of `sessionIds` that overlap any other of `bookings`. */
+export function countOverlaps(bookings: readonly Booking[], sessionIds: readonly string[]): number {
+  return bookings.filter(
+    (booking) =>
+      sessionIds.includes(booking.session.id) &&
+      findOverlap(without(bookings, booking), booking.session),
+  ).length;
 }
