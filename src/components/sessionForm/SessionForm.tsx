@@ -1,4 +1,4 @@
-import { type ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
@@ -19,12 +19,14 @@ interface Props extends SessionFormContext {
 }
 
 export function SessionForm({ data, onDone, ...formContext }: Props): ReactNode {
-  const { ledger, session } = formContext;
-  const form = useSchemaForm(
-    createSessionFormSchema(formContext),
-    getSessionFormDefaults(formContext),
-    { followsDefaults: session !== undefined },
+  const { ledger, session, now } = formContext;
+  const defaultValues = useMemo(
+    () => getSessionFormDefaults({ ledger, session, now }),
+    [ledger, now, session],
   );
+  const form = useSchemaForm(createSessionFormSchema(formContext), defaultValues, {
+    followsDefaults: session !== undefined,
+  });
   const { formState } = form;
   const allowLeave = useLeaveGuard(formState.isDirty);
   const { submitNew, submitEdit, confirmDeletion } = useSessionEditing(ledger);
