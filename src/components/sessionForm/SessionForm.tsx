@@ -18,13 +18,12 @@ interface Props extends SessionFormContext {
   onDone: () => void;
 }
 
-export function SessionForm({ data, onDone, ...formContext }: Props): ReactNode {
-  const { ledger, session, now } = formContext;
+export function SessionForm({ data, ledger, session, now, onDone }: Props): ReactNode {
   const defaultValues = useMemo(
     () => getSessionFormDefaults({ ledger, session, now }),
     [ledger, now, session],
   );
-  const form = useSchemaForm(createSessionFormSchema(formContext), defaultValues, {
+  const form = useSchemaForm(createSessionFormSchema({ ledger, now }), defaultValues, {
     followsDefaults: session !== undefined,
   });
   const { formState } = form;
@@ -49,7 +48,7 @@ export function SessionForm({ data, onDone, ...formContext }: Props): ReactNode 
       onSave={submitForm}
       submitCount={formState.submitCount}
     >
-      <SessionFields form={form} data={data} {...formContext} />
+      <SessionFields form={form} data={data} ledger={ledger} session={session} now={now} />
       {session && (
         <Button
           variant="plainDanger"
