@@ -82,10 +82,14 @@ export function getMinuteDifference(start: LocalDateTime, end: LocalDateTime): n
   return differenceInMinutes(toUtcDate(end), toUtcDate(start));
 }
 
+/** Counts the days from `start` through `end`. Returns 0 if `end` is before `start`. */
+export function countDays(start: CalendarDate, end: CalendarDate): number {
+  return Math.max(0, getDayDifference(start, end) + 1);
+}
+
 /** Lists the dates from `start` through `end`. Empty if `end` is before `start`. */
 export function listDates(start: CalendarDate, end: CalendarDate): CalendarDate[] {
-  const length = Math.max(0, getDayDifference(start, end) + 1);
-  return Array.from({ length }, (_, index) => shiftDays(start, index));
+  return Array.from({ length: countDays(start, end) }, (_, index) => shiftDays(start, index));
 }
 
 export function getStartOfMonth(date: CalendarDate): CalendarDate {

@@ -11,7 +11,7 @@ import { Pill } from "@/components/ui/Pill";
 import { RecordListScreen } from "@/components/ui/RecordListScreen";
 import { useFormatter } from "@/context/AppContext";
 import { getEffectiveExpiry } from "@/ledger/passes/holds";
-import { getDatePart, getDayDifference } from "@/utils/calendar";
+import { countDays, getDatePart } from "@/utils/calendar";
 
 function HoldsScreen({ ledger, now }: LedgerProps): ReactNode {
   const { pass } = ledger;
@@ -43,7 +43,7 @@ function HoldsScreen({ ledger, now }: LedgerProps): ReactNode {
       describeItem={({ startDate, endDate, extendsExpiry }) => ({
         label: `${formatDate(startDate, today)} – ${formatDate(endDate, today)}`,
         description: extendsExpiry ? "Moves the expiry" : "Days away only",
-        trailing: <Pill>{formatQuantity(getDayDifference(startDate, endDate) + 1, "day")}</Pill>,
+        trailing: <Pill>{formatQuantity(countDays(startDate, endDate), "day")}</Pill>,
       })}
       renderSheet={(hold, onClose) => (
         <HoldSheet ledger={ledger} hold={hold} now={now} onClose={onClose} />

@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { useServices } from "@/context/AppContext";
+import { useBusyTask } from "@/hooks/useBusyTask";
 import { useToast } from "@/hooks/useToast";
 
 const PRINT_FAILED_MESSAGE = "Couldn't print. Try again.";
@@ -20,18 +21,17 @@ export function ExportButtons({ baseName, renderHtml, renderCsv }: Props): React
   const { printer, fileExporter } = useServices();
   const { printHtml, renderPdf } = printer;
   const showToast = useToast();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isBusy, runBusyTask] = useBusyTask();
 
-  async function runTask(task: () => Promise<void>, failureMessage: string): Promise<void> {
-    setIsBusy(true);
-    try {
-      await task();
-    } catch (error) {
-      console.warn("Document export failed.", error);
-      showToast({ message: failureMessage, isError: true });
-    } finally {
-      setIsBusy(false);
-    }
+  function runTask(task: () => Promise<void>, failureMessage: string): Promise<void> {
+    return runBusyTask(async () => {
+      try {
+        await task();
+      } catch (error) {
+        console.warn("Document export failed.", error);
+        showToast({ message: failureMessage, isError: true });
+      }
+    });
   }
 
   function exportFile(

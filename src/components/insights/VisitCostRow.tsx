@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import type { LedgerProps } from "@/components/pass/createPassRoute";
+import { describeHolder } from "@/components/pass/passText";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
@@ -20,7 +21,7 @@ export function VisitCostRow({ ledger, now }: LedgerProps): ReactNode {
   const cost = computeVisitCost(ledger, now);
   const unitPrice = pass.kind === "count" ? getCountValue(pass, 1) : undefined;
   const terms = joinDetails(
-    pass.holderName && `For ${pass.holderName}`,
+    describeHolder(pass),
     `From ${formatDate(pass.startDate, getDatePart(now))}`,
     unitPrice && `Bought at ${formatPrice(unitPrice)} each`,
     pass.kind === "period" && "Period pass",

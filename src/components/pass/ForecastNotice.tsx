@@ -4,6 +4,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Span } from "@/components/ui/Text";
 import { useFormatter } from "@/context/AppContext";
 import { type Forecast, getCountValue } from "@/ledger/planning/forecast";
+import { getExpiredCount } from "@/ledger/reports/losses";
 import type { PassSummary } from "@/ledger/summary";
 
 const WEEKLY_VISIT_LABELS = [
@@ -27,7 +28,7 @@ interface Props {
 
 /** Says what expired or will expire unused, or the pace needed. Renders nothing when on track. */
 export function ForecastNotice({ summary }: Props): ReactNode {
-  const { pass, balance, forecast, validity } = summary;
+  const { pass, balance, forecast } = summary;
   const { formatCount, formatPrice } = useFormatter();
 
   function describeValue(count: number): string {
@@ -35,11 +36,10 @@ export function ForecastNotice({ summary }: Props): ReactNode {
     return value ? ` (${formatPrice(value)})` : "";
   }
 
-  if (validity.status === "expired" && balance && balance.remainingCount > 0) {
+  const expiredCount = getExpiredCount(summary);
+  if (expiredCount > 0) {
     return (
-      <Notice
-        title={`${formatCount(balance.remainingCount)} expired unused${describeValue(balance.remainingCount)}`}
-      />
+      <Notice title={`${formatCount(expiredCount)} expired unused${describeValue(expiredCount)}`} />
     );
   }
   if (!forecast || forecast.unusedCount === 0) return null;

@@ -3,14 +3,14 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { PassSummary } from "@/ledger/summary";
-import { getDayDifference } from "@/utils/calendar";
+import { countDays } from "@/utils/calendar";
 
 interface Props {
   summary: PassSummary;
 }
 
 export function TermProgress({ summary: { pass, validity } }: Props): ReactNode {
-  const dayCount = getDayDifference(pass.startDate, validity.expiryDate) + 1;
+  const dayCount = countDays(pass.startDate, validity.expiryDate);
   const percent = clamp(Math.round(100 * (1 - validity.daysLeft / dayCount)), 0, 100);
   return (
     <View

@@ -4,10 +4,14 @@ import type { Pass } from "@/types/pass";
 import { getDatePart } from "@/utils/calendar";
 import { type Formatter, joinDetails } from "@/utils/formatter";
 
+export function describeHolder({ holderName }: Pick<Pass, "holderName">): string | undefined {
+  return holderName && `For ${holderName}`;
+}
+
 /** `For Mina · Pilates · Linden Studio` */
 export function describePass(pass: Pass): string {
   return joinDetails(
-    pass.holderName && `For ${pass.holderName}`,
+    describeHolder(pass),
     CATEGORY_LABELS[pass.category],
     pass.centerLabel,
     pass.kind === "period" && "Period pass",

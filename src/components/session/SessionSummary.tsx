@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { describeHolder } from "@/components/pass/passText";
 import { DateRail } from "@/components/ui/DateRail";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
@@ -38,8 +39,7 @@ export function SessionSummary({
   const showsCount = pass.kind === "count" && (scope === "pass" || isSettled(session));
 
   const detailLines = [
-    scope === "agenda" &&
-      joinDetails(time, result, pass.holderName && `For ${pass.holderName}`, pass.centerLabel),
+    scope === "agenda" && joinDetails(time, result, describeHolder(pass), pass.centerLabel),
     joinDetails(
       !isYearImplied(session.date, getDatePart(now)) && session.date.slice(0, 4),
       describeCancellation(session, now, formatter),

@@ -12,7 +12,7 @@ import {
 import type { Hold } from "@/types/pass";
 import type { CalendarDate, ClockTime, LocalDateTime } from "@/types/primitives";
 import type { Session } from "@/types/session";
-import { getDatePart, getDayDifference, getEndOfDay, getTimePart } from "@/utils/calendar";
+import { countDays, getDatePart, getEndOfDay, getTimePart } from "@/utils/calendar";
 import { type Formatter, joinDetails } from "@/utils/formatter";
 
 export interface StatementOptions {
@@ -110,7 +110,7 @@ function describeHold(hold: Hold, { formatter, now }: StatementOptions): LineTex
   return {
     title: `On hold through ${formatter.formatDate(hold.endDate, getDatePart(now))}`,
     detail: joinDetails(
-      formatter.formatQuantity(getDayDifference(hold.startDate, hold.endDate) + 1, "day"),
+      formatter.formatQuantity(countDays(hold.startDate, hold.endDate), "day"),
       hold.extendsExpiry ? "Moves the expiry" : "Days away only",
     ),
   };

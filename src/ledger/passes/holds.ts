@@ -3,7 +3,7 @@ import sortBy from "lodash/sortBy";
 import type { PassLedger } from "@/types/appData";
 import type { Hold, Pass } from "@/types/pass";
 import type { CalendarDate } from "@/types/primitives";
-import { getDayDifference, getEarliest, getLatest, shiftDays } from "@/utils/calendar";
+import { countDays, getEarliest, getLatest, shiftDays } from "@/utils/calendar";
 import { removeById, upsertById } from "@/utils/records";
 
 type DateRange = Pick<Hold, "startDate" | "endDate">;
@@ -17,10 +17,6 @@ function mergeRanges(ranges: readonly DateRange[]): DateRange[] {
     else merged.push({ startDate, endDate });
   }
   return merged;
-}
-
-function countDays(start: CalendarDate, end: CalendarDate): number {
-  return Math.max(0, getDayDifference(start, end) + 1);
 }
 
 /** Moves `expiryDate` by every day of each extending hold that starts while the pass is valid. */

@@ -6,7 +6,14 @@ import { computeDailyPace } from "@/ledger/planning/forecast";
 import { summarizePass } from "@/ledger/summary";
 import type { PassLedger } from "@/types/appData";
 import type { CalendarDate, LocalDateTime } from "@/types/primitives";
-import { getDatePart, getDayDifference, getEarliest, getLatest, shiftDays } from "@/utils/calendar";
+import {
+  countDays,
+  getDatePart,
+  getDayDifference,
+  getEarliest,
+  getLatest,
+  shiftDays,
+} from "@/utils/calendar";
 
 const MAX_PROJECTION_SEGMENTS = 60;
 
@@ -54,7 +61,7 @@ function listProjectionPoints(
 
   const firstDate = getLatest(getDatePart(now), pass.startDate);
   const firstIndex = getDayDifference(startDate, firstDate);
-  const dayCount = getDayDifference(firstDate, validity.expiryDate) + 1;
+  const dayCount = countDays(firstDate, validity.expiryDate);
   const segmentCount = Math.min(dayCount, MAX_PROJECTION_SEGMENTS);
   return Array.from({ length: segmentCount + 1 }, (_, index) => {
     const elapsedDayCount = Math.round((index * dayCount) / segmentCount);
@@ -86,7 +93,7 @@ export function buildBalanceTimeline(ledger: PassLedger, now: LocalDateTime): Ba
   const firstChangeDate = changeDates[0] ?? pass.startDate;
   const startDate = openingStep ? firstChangeDate : getEarliest(pass.startDate, firstChangeDate);
   const endDate = getLatest(validity.expiryDate, changeDates.at(-1) ?? startDate);
-  const dayCount = getDayDifference(startDate, endDate) + 1;
+  const dayCount = countDays(startDate, endDate);
   const getDayIndex = (date: CalendarDate): number =>
     clamp(getDayDifference(startDate, date), 0, dayCount);
 

@@ -6,7 +6,7 @@ import { type PassSummary, summarizePass } from "@/ledger/summary";
 import type { PassLedger } from "@/types/appData";
 import type { Price } from "@/types/pass";
 import type { LocalDateTime } from "@/types/primitives";
-import { getDatePart, getDayDifference, getEarliest } from "@/utils/calendar";
+import { countDays, getDatePart, getEarliest } from "@/utils/calendar";
 import { roundPrice } from "@/utils/money";
 
 import { getExpiredCount } from "./losses";
@@ -57,7 +57,7 @@ function computePeriodUsage({ pass, validity, now }: PassSummary): Usage {
   const lastDate = getEarliest(getDatePart(now), validity.expiryDate);
   return {
     spentUnitCount: countUsableDays({ ...pass, holds }, pass.startDate, lastDate),
-    pricedUnitCount: getDayDifference(pass.startDate, pass.expiryDate) + 1,
+    pricedUnitCount: countDays(pass.startDate, pass.expiryDate),
     untrackedCount: 0,
   };
 }
